@@ -1,0 +1,29 @@
+// Constructing an Intl.NumberFormat is slow on Hermes, and every event row formats a price.
+const formatters = new Map();
+
+/** Formats `amount` with two decimals, or none if it is an integer: "€95", "95,50 €". */
+export function formatPrice(amount, currency, language) {
+  const fractionDigits = Number.isInteger(amount) ? 0 : 2;
+  const key = `${language}:${currency}:${fractionDigits}`;
+  if (!formatters.has(key)) {
+    const options = {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
+    };
+    formatters.set(key, new Intl.NumberFormat(language, options));
+  }
+  return formatters.get(key).format(amount);
+}
+
+/**
+ * Parses a non-negative amount with a decimal comma or point. Returns null for anything else,
+ * including "1,200", whose separator is ambiguous.
+ */
+export function parsePrice(text) {
+  const match = /^(\d{1,6}|\d{1,3}\s\d{3})(?:[.,](\d{0,2}))?$/.exec(text.trim());
+  if (!match) return null;
+  const [, units, cents] = match;
+  return Number(`${units.replace(/\s/, '')}.${cents || 0}`);
+}

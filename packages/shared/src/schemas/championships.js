@@ -1,0 +1,6 @@
+import { z } from 'zod';
+import { nameField, seasonField } from './fields.js';
+
+export const championshipInputSchema = z.object({ name: nameField, season: seasonField });
+
+export const championshipSchema = z.object({ id: z.string(), name: z.string(), season: z.int() });

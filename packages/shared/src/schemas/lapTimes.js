@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { BIKE_CLASSES, MAX_LAP_TIME_MS, MIN_LAP_TIME_MS } from '../constants.js';
+import { dateField, nameField } from './fields.js';
+
+/** `today` is the current date in the track's time zone. */
+export const createLapTimeInputSchema = today =>
+  z.object({
+    timeMs: z.int().min(MIN_LAP_TIME_MS, 'lapTimeRange').max(MAX_LAP_TIME_MS, 'lapTimeRange'),
+    bike: nameField,
+    class: z.enum(BIKE_CLASSES),
+    setOn: dateField.refine(date => date <= today, 'futureDate'),
+  });
+
+const lapShape = {
+  timeMs: z.int(),
+  bike: z.string(),
+  class: z.enum(BIKE_CLASSES),
+  setOn: z.iso.date(),
+};
+
+export const lapTimeSchema = z.object({ trackId: z.string(), ...lapShape });
+
+export const leaderboardEntrySchema = z.object({
+  rank: z.int(),
+  userId: z.string(),
+  displayName: z.string(),
+  ...lapShape,
+});
