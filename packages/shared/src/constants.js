@@ -1,6 +1,8 @@
 export const LANGUAGES = ['en', 'lv', 'lt', 'et'];
 export const DEFAULT_LANGUAGE = 'en';
 export const BALTIC_COUNTRIES = ['LV', 'LT', 'EE'];
+// All three countries have the same UTC offset and DST rules.
+export const BALTIC_TIME_ZONE = 'Europe/Riga';
 export const DEFAULT_CURRENCY = 'EUR';
 
 export const ROLES = ['rider', 'contributor', 'moderator'];

@@ -40,16 +40,3 @@ export const FIELD_ERROR_CODES = [
   'invalidImage',
   'imageTooLarge',
 ];
-
-const TOO_BIG_CODES = { string: 'tooLong', array: 'tooMany' };
-
-/**
- * Zod error map for input schemas: `schema.safeParse(input, { error: getFieldErrorCode })` makes
- * the message of every issue one of FIELD_ERROR_CODES.
- */
-export function getFieldErrorCode(issue) {
-  if (issue.input === undefined || issue.input === null || issue.input === '') return 'required';
-  if (issue.code === 'too_big') return TOO_BIG_CODES[issue.origin] ?? 'outOfRange';
-  if (issue.code === 'too_small') return 'outOfRange';
-  return 'invalid';
-}

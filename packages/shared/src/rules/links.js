@@ -16,8 +16,8 @@ const HOSTNAME_PATTERN = /^[^.]+(\.[^.]+)+$/;
 /** Returns the normalized https URL for `text`, which may omit the scheme, or null. */
 export function parseHttpsUrl(text) {
   const trimmedText = text.trim();
-  // The URL parser removes or encodes whitespace, which would hide a typing error.
-  if (/\s/.test(trimmedText)) return null;
+  // The URL parser drops whitespace and a leading "@", which would hide a typing error.
+  if (/\s|^@/.test(trimmedText)) return null;
 
   const absoluteUrl = SCHEME_PATTERN.test(trimmedText) ? trimmedText : `https://${trimmedText}`;
   if (!URL.canParse(absoluteUrl)) return null;

@@ -127,10 +127,10 @@ export const eventDetailSchema = eventSummarySchema.extend({
   championships: z.array(championshipSchema),
   media: z.array(mediaSchema),
   updatedAt: z.iso.datetime(),
-  cancellationReason: z.string().optional(),
-  previousStart: z.iso.datetime().optional(),
-  previousTrackId: z.string().optional(),
-  previousTrack: trackSummarySchema.optional(),
+  cancellationReason: z.string().nullable(),
+  previousStart: z.iso.datetime().nullable(),
+  previousTrackId: z.string().nullable(),
+  previousTrack: trackSummarySchema.nullable(),
 });
 
 export const attendanceResultSchema = z.object({

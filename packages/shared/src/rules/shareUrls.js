@@ -1,0 +1,6 @@
+export const APP_URL_PREFIX = 'amberlap://';
+
+export const getEventShareUrl = (origin, eventId) => `${origin}/share/events/${eventId}`;
+
+export const getOrganizerShareUrl = (origin, organizerId) =>
+  `${origin}/share/organizers/${organizerId}`;
