@@ -1,0 +1,3 @@
+import { queryRows } from '../database.js';
+
+export const pingDatabase = database => queryRows(database, 'SELECT 1');

@@ -1,0 +1,44 @@
+import { mediaInputSchema } from '@amberlap/shared';
+import { requireRecord } from '../ApiError.js';
+import { authenticateRequest, createGuards } from '../middleware/authentication.js';
+import { parseMultipart } from '../middleware/parseMultipart.js';
+import { createRateLimiter } from '../middleware/rateLimiter.js';
+import { parseInput } from '../parseInput.js';
+import { removeMedia } from '../services/media.js';
+import { submitMedia } from '../services/submissions/media.js';
+import { findReadableUpload } from '../services/uploads.js';
+
+// Files are immutable, but one that a moderator removes must leave shared caches soon.
+const PUBLIC_CACHE_CONTROL = 'public, max-age=3600';
+
+export function registerMediaRoutes(app, dependencies) {
+  const { requireContributor, requireModerator } = createGuards(dependencies);
+
+  app.post(
+    '/media',
+    createRateLimiter(),
+    requireContributor,
+    parseMultipart,
+    async ({ user, body, file }, response) => {
+      const input = parseInput(mediaInputSchema, body);
+      const { id, payload } = await submitMedia(dependencies, { user, input, file: file?.buffer });
+      response.status(201).json({ id, path: payload.path });
+    },
+  );
+
+  app.delete('/media/:id', requireModerator, async (request, response) => {
+    await removeMedia(dependencies, request.params.id);
+    response.sendStatus(204);
+  });
+
+  app.get('/files/:fileName', async (request, response) => {
+    const { fileName } = request.params;
+    const session = await authenticateRequest(dependencies, request);
+    const upload = await findReadableUpload(dependencies, fileName, session?.user);
+    const { isPublished } = requireRecord(upload, 'file');
+    response.sendFile(fileName, {
+      root: dependencies.config.uploadDirectory,
+      headers: { 'Cache-Control': isPublished ? PUBLIC_CACHE_CONTROL : 'no-store' },
+    });
+  });
+}
