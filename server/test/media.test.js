@@ -1,0 +1,136 @@
+import { MAX_IMAGE_BYTES } from '@amberlap/shared';
+import sharp from 'sharp';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { createClient, guest, listUploadedFiles, seeder } from './support/fixture.js';
+import { createImage, JPEG_FILE } from './support/images.js';
+
+let event;
+let contributor;
+
+beforeEach(async () => {
+  event = await seeder.publishEvent();
+  contributor = await seeder.signInContributor();
+});
+
+const submitPhoto = (file = JPEG_FILE) =>
+  seeder.submitMedia(contributor, { eventId: event.id, kind: 'photo', file });
+
+const postMedia = (fields, file) =>
+  createClient(contributor)
+    .post('/media')
+    .field({ eventId: event.id, ...fields })
+    .attach('file', file, 'photo.jpg');
+
+const readMetadata = async path =>
+  sharp((await createClient(contributor).get(path)).body).metadata();
+
+describe('stored image', () => {
+  test('is upright and has no metadata', async () => {
+    const file = await createImage(40, 20)
+      .withMetadata({ orientation: 6 })
+      .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '56/1 57/1 0/1' } })
+      .jpeg()
+      .toBuffer();
+    const { width, height, exif } = await readMetadata((await submitPhoto(file)).path);
+    expect({ width, height, exif }).toEqual({ width: 20, height: 40, exif: undefined });
+  });
+
+  test('is resized and has a thumbnail', async () => {
+    const file = await createImage(4800, 1200).png().toBuffer();
+    const { payload } = await seeder.approveSubmission(await submitPhoto(file));
+    expect(
+      await Promise.all([payload.path, payload.thumbnailPath].map(readMetadata)),
+    ).toMatchObject([{ width: 2400 }, { width: 480 }]);
+  });
+});
+
+describe('visibility', () => {
+  test('a pending file is readable only by its uploader and moderators', async () => {
+    const { path } = await submitPhoto();
+    const sessions = [contributor, seeder.moderator, await seeder.signIn(), null];
+    const responses = await Promise.all(sessions.map(session => createClient(session).get(path)));
+    expect(responses.map(response => response.status)).toEqual([200, 200, 404, 404]);
+  });
+
+  test('a pending file may not be cached', async () => {
+    await createClient(contributor)
+      .get((await submitPhoto()).path)
+      .expect('Cache-Control', 'no-store');
+  });
+
+  test('an approved photo is public on its event', async () => {
+    await seeder.approveSubmission(await submitPhoto());
+    const [{ path }] = (await seeder.getEvent(event.id)).media;
+    await guest.get(path).expect(200);
+  });
+
+  test('event summaries count the published photos and results', async () => {
+    await submitPhoto();
+    await seeder.approveSubmission(await submitPhoto());
+    const { targetId } = await seeder.approveSubmission(await submitPhoto());
+    await seeder.callApi(seeder.moderator, `DELETE /media/${targetId}`);
+    await seeder.publishMedia({ eventId: event.id, kind: 'result', url: 'timing.example' });
+    expect(await seeder.listItems(null, '/events')).toMatchObject([
+      { photoCount: 1, resultCount: 1 },
+    ]);
+  });
+});
+
+test.each([
+  ['rejected', submission => seeder.rejectSubmission(submission)],
+  ['withdrawn', ({ id }) => seeder.callApi(contributor, `DELETE /submissions/${id}`)],
+  [
+    'removed',
+    async submission => {
+      const { targetId } = await seeder.approveSubmission(submission);
+      await seeder.callApi(seeder.moderator, `DELETE /media/${targetId}`);
+    },
+  ],
+])('the files of %s media are deleted', async (description, discardMedia) => {
+  await discardMedia(await submitPhoto());
+  expect(await listUploadedFiles()).toEqual([]);
+});
+
+const truncateFile = file => file.subarray(0, Math.floor(file.length * 0.7));
+
+test.each([
+  ['a file above 15 MB', 413, 'imageTooLarge', () => Buffer.alloc(MAX_IMAGE_BYTES + 1)],
+  [
+    'an image above 60 megapixels',
+    413,
+    'imageTooLarge',
+    () => createImage(8000, 7501).png().toBuffer(),
+  ],
+  [
+    'a truncated JPEG',
+    400,
+    'invalidImage',
+    () => createImage(800, 800).jpeg().toBuffer().then(truncateFile),
+  ],
+  [
+    'a truncated PNG',
+    400,
+    'invalidImage',
+    () => createImage(800, 800).png().toBuffer().then(truncateFile),
+  ],
+  [
+    'an SVG image',
+    400,
+    'invalidImage',
+    () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+  ],
+  ['a text file', 400, 'invalidImage', () => Buffer.from('results')],
+])('refuses %s with %i and stores nothing', async (description, status, errorCode, createFile) => {
+  const response = await postMedia({ kind: 'photo' }, await createFile());
+  expect(response).toMatchObject({ status, body: { fieldErrors: { file: errorCode } } });
+  expect(await listUploadedFiles()).toEqual([]);
+});
+
+test.each([
+  [{ kind: 'photo', url: 'photos.example' }, { file: 'required' }],
+  [{ kind: 'livestream' }, { url: 'required' }],
+  [{ kind: 'video' }, { file: 'invalid' }, JPEG_FILE],
+  [{ kind: 'result', url: 'timing.example' }, { url: 'invalid' }, JPEG_FILE],
+])('refuses the source of %j with %j', async (fields, fieldErrors, file) => {
+  expect(await postMedia(fields, file)).toMatchObject({ status: 400, body: { fieldErrors } });
+});
