@@ -26,3 +26,5 @@ export const MAX_IMAGE_PIXELS = 60_000_000;
 export const MIN_LAP_TIME_MS = 30_000;
 export const MAX_LAP_TIME_MS = 600_000;
 export const SIGN_IN_CODE_LENGTH = 6;
+export const MIN_SEASON = 2000;
+export const MAX_SEASON = 2100;

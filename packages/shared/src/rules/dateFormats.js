@@ -82,6 +82,6 @@ export function formatInstantRange({ start, end }, options) {
   return `${startText} – ${endText}`;
 }
 
-/** Returns, in English, "2 hours ago". An `instant` after `now` counts as `now`. */
+/** Returns, in English, "2 hours ago". */
 export const formatElapsedTime = (instant, now, language) =>
-  moment.min(moment(instant), moment(now)).locale(language).from(now);
+  moment(instant).locale(language).from(now);

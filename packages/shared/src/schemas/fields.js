@@ -6,14 +6,14 @@ import {
   MAX_DESCRIPTION_LENGTH,
   MAX_NAME_LENGTH,
   MAX_REASON_LENGTH,
+  MAX_SEASON,
   MAX_URL_LENGTH,
+  MIN_SEASON,
 } from '../constants.js';
 import { isCountryCode } from '../rules/dates.js';
 import { parseHttpsUrl } from '../rules/links.js';
 
 const MAX_EMAIL_LENGTH = 254;
-const MIN_SEASON = 2000;
-const MAX_SEASON = 2100;
 
 // PostgreSQL rejects NUL and unpaired surrogates; the other control characters corrupt feeds.
 const hasValidCharacters = text => !/[\p{Cc}\p{Cs}]/u.test(text.replace(/[\n\t]/g, ''));

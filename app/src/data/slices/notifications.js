@@ -1,0 +1,27 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { sessionEnded } from '../actions.js';
+
+export const notificationsSlice = createSlice({
+  name: 'notifications',
+  // `pushStatus` is 'unregistered', 'registered' or 'failed'. `permission` is null until it is read.
+  initialState: { permission: null, pushStatus: 'unregistered' },
+  reducers: {
+    permissionRead(state, { payload: permission }) {
+      state.permission = permission;
+    },
+    pushStatusChanged(state, { payload: pushStatus }) {
+      state.pushStatus = pushStatus;
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(sessionEnded, state => {
+      state.pushStatus = 'unregistered';
+    }),
+  selectors: {
+    selectNotificationPermission: state => state.permission,
+    selectPushStatus: state => state.pushStatus,
+  },
+});
+
+export const { permissionRead, pushStatusChanged } = notificationsSlice.actions;
+export const { selectNotificationPermission, selectPushStatus } = notificationsSlice.selectors;
