@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Modal, Portal } from 'react-native-paper';
+import { createStyleHook, radii, spacing } from '../theme/index.js';
+import { AppText } from './AppText.jsx';
+
+/** A dialog that is open while mounted. Android's back button calls `onDismiss`. */
+export function AppDialog({ title, actions, onDismiss, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.close')}
+        contentContainerStyle={styles.dialog}
+      >
+        <AppText variant="heading" role="heading">
+          {title}
+        </AppText>
+        {children}
+        <View style={styles.actions}>{actions}</View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  dialog: {
+    maxHeight: '85%',
+    gap: spacing.md,
+    margin: spacing.lg,
+    padding: spacing.xl,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.background,
+  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
+}));

@@ -1,0 +1,52 @@
+import { createContext, useCallback, useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView } from 'react-native';
+import { AppDialog } from './AppDialog.jsx';
+import { AppText } from './AppText.jsx';
+import { PillButton } from './controls/PillButton.jsx';
+
+const ConfirmContext = createContext(null);
+
+/** Returns `confirmAction({ title, message, confirmLabel })`, which resolves to a boolean. */
+export const useConfirmation = () => useContext(ConfirmContext);
+
+export function ConfirmProvider({ children }) {
+  const { t } = useTranslation();
+  const [request, setRequest] = useState(null);
+
+  const confirmAction = useCallback(options => {
+    Keyboard.dismiss();
+    return new Promise(resolve => setRequest({ ...options, resolve }));
+  }, []);
+
+  function closeDialog(isConfirmed) {
+    setRequest(null);
+    request.resolve(isConfirmed);
+  }
+
+  return (
+    <ConfirmContext value={confirmAction}>
+      {children}
+      {request && (
+        <AppDialog
+          title={request.title}
+          onDismiss={() => closeDialog(false)}
+          actions={
+            <>
+              <PillButton label={t('common.cancel')} onPress={() => closeDialog(false)} />
+              <PillButton
+                variant="danger"
+                label={request.confirmLabel}
+                onPress={() => closeDialog(true)}
+              />
+            </>
+          }
+        >
+          <ScrollView>
+            <AppText color="textSecondary">{request.message}</AppText>
+          </ScrollView>
+        </AppDialog>
+      )}
+    </ConfirmContext>
+  );
+}

@@ -1,0 +1,34 @@
+import { createStyleHook, radii, sizes, spacing } from '../../theme/index.js';
+import { AppText } from '../AppText.jsx';
+import { Touchable } from './Touchable.jsx';
+
+export function Chip({ label, leading, isSelected, ...props }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-checked={isSelected}
+      style={[styles.chip, isSelected && styles.selectedChip]}
+      {...props}
+    >
+      {leading}
+      <AppText variant="control" color={isSelected ? 'background' : 'text'} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  chip: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  selectedChip: { backgroundColor: colors.text },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,22 @@
+import { formatDate, getDayOfMonth } from '@amberlap/shared';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../theme/index.js';
+import { AppText } from '../AppText.jsx';
+
+/** Hidden from screen readers: the label of the row beside it has the date. */
+export function DateColumn({ date }) {
+  const { i18n } = useTranslation();
+  return (
+    <View aria-hidden style={styles.column}>
+      <AppText variant="heading">{getDayOfMonth(date)}</AppText>
+      <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={1.3}>
+        {formatDate(date, 'weekday', i18n.language)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: sizes.touchTarget, alignItems: 'center', paddingTop: spacing.sm },
+});

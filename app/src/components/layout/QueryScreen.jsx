@@ -1,0 +1,11 @@
+import { QueryState } from './QueryState.jsx';
+import { Screen } from './Screen.jsx';
+
+/** A whole screen for a `query` that has no data. */
+export function QueryScreen({ query }) {
+  return (
+    <Screen>
+      <QueryState query={query} />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook, sizes, spacing } from '../../theme/index.js';
+import { AppText } from '../AppText.jsx';
+import { RoundButton } from '../controls/RoundButton.jsx';
+import { OfflineBanner } from './OfflineBanner.jsx';
+
+/** The frame of every screen. A tab has a large title; any other screen has a back button. */
+export function Screen({ isTab, title, actions, footer, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+
+  // The tab bar covers the bottom inset.
+  const safeAreaPadding = {
+    paddingTop: insets.top,
+    paddingBottom: isTab ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <View style={[styles.screen, safeAreaPadding]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.content}>
+        <OfflineBanner />
+        <View style={styles.header}>
+          {!isTab && (
+            <RoundButton
+              icon="chevron-left"
+              label={t('common.back')}
+              onPress={() => navigation.goBack()}
+            />
+          )}
+          <View style={styles.content}>
+            {title ? (
+              <AppText variant={isTab ? 'display' : 'heading'} role="heading">
+                {title}
+              </AppText>
+            ) : null}
+          </View>
+          {actions}
+        </View>
+        <View style={styles.content}>{children}</View>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flex: 1 },
+  header: {
+    minHeight: sizes.control + 2 * spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+  },
+}));

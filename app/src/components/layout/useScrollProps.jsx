@@ -1,0 +1,30 @@
+import { RefreshControl, StyleSheet } from 'react-native';
+import { useRefresh } from '../../hooks/useRefresh.js';
+import { spacing, useColors } from '../../theme/index.js';
+
+/** The padding and pull to refresh of a screen's scrolling content. */
+export function useScrollProps(query) {
+  const colors = useColors();
+  const { isRefreshing, refresh } = useRefresh(query);
+
+  return {
+    refreshControl: (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={refresh}
+        tintColor={colors.textSecondary}
+      />
+    ),
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: styles.content,
+  };
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
+});

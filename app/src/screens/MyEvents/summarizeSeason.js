@@ -1,0 +1,14 @@
+import { listDates } from '@amberlap/shared';
+import { isPublished } from '../../components/events/filterEvents.js';
+import { countTracks } from '../../components/events/seasons.js';
+
+/** Counts events, distinct days and distinct tracks, without cancelled events. */
+export function summarizeSeason(events) {
+  const publishedEvents = events.filter(isPublished);
+  const dates = publishedEvents.flatMap(event => listDates(event.firstDate, event.lastDate));
+  return {
+    eventCount: publishedEvents.length,
+    dayCount: new Set(dates).size,
+    trackCount: countTracks(publishedEvents),
+  };
+}
