@@ -1,11 +1,15 @@
-/** A mailer that keeps its messages, and passes each to `onMail`. */
-export function createFakeMailer(onMail) {
+import { createEmitter } from './createEmitter.js';
+
+/** A mailer that keeps its messages in memory. */
+export function createFakeMailer() {
   const messages = [];
+  const mailEvents = createEmitter();
   return {
     messages,
+    onMail: mailEvents.subscribe,
     async sendMail(message) {
       messages.push(message);
-      onMail?.(message);
+      await mailEvents.emit(message);
     },
   };
 }

@@ -1,0 +1,11 @@
+export function createEmitter() {
+  const listeners = new Set();
+  return {
+    hasListeners: () => listeners.size > 0,
+    emit: value => Promise.all([...listeners].map(listener => listener(value))),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
