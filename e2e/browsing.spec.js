@@ -1,0 +1,43 @@
+import { expect } from '@playwright/test';
+import { insertDemoData } from '../dev/demo/insertDemoData.js';
+import { test } from './support/fixtures.js';
+
+test('a guest finds an Estonian race in the demo data and shares it', async ({
+  seeder,
+  openPhone,
+}) => {
+  await insertDemoData(seeder);
+  const phone = await openPhone();
+  await expect(phone.getByText(/Live now/)).toBeVisible();
+
+  await phone.getByRole('checkbox', 'Estonia').click();
+  await phone.getByRole('checkbox', 'Races').click();
+  await expect(phone.getByText('Evening track session')).toBeHidden();
+  await phone.pressButton(/^Amber Cup, round 3/);
+  await expect(phone.getByText(/Transponders can be rented/)).toBeVisible();
+  await phone.pressButton('Share');
+
+  const sharedText = await phone.page
+    .getByRole('region', { name: 'Stand-in calls' })
+    .getByText('/share/events/')
+    .textContent();
+  await phone.page.goto(/http\S+/.exec(sharedText)[0]);
+  await expect(phone.page.getByRole('heading', { name: 'Amber Cup, round 3' })).toBeVisible();
+});
+
+test('dragging the month grid to the left shows the next month', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.openTab('Calendar');
+  const monthHeading = phone.getByRole('heading', /\d{4}$/);
+  await phone.pressButton('Next month');
+  const nextMonth = await monthHeading.textContent();
+  await phone.pressButton('Today');
+
+  const { x, y } = await monthHeading.boundingBox();
+  await phone.page.mouse.move(x + 300, y + 150);
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(x + 100, y + 150, { steps: 10 });
+  await phone.page.mouse.up();
+
+  await expect(monthHeading).toHaveText(nextMonth);
+});

@@ -1,0 +1,33 @@
+import { expect } from '@playwright/test';
+import { test } from './support/fixtures.js';
+
+test('the map shows loaded tiles and the marker with the network blocked', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await phone.pressButton('Tracks');
+  await expect(phone.getByText('Biķernieku trase')).toBeVisible();
+
+  // The preview's own scripts stand for the bundle that is installed on a phone.
+  const bundleUrl = new URL('/_expo/static/js/', page.url()).href;
+  const blockedUrls = [];
+  await page.route(
+    url => !url.href.startsWith(bundleUrl),
+    route => {
+      blockedUrls.push(route.request().url());
+      return route.abort();
+    },
+  );
+  await phone.pressButton(/^Biķernieku trase/);
+
+  const map = page.getByTitle('Map: Biķernieku trase').contentFrame();
+  await expect(map.locator('.track-marker')).toBeVisible();
+  const listTileWidths = () =>
+    map
+      .locator('img.leaflet-tile-loaded')
+      .evaluateAll(tiles => tiles.map(tile => tile.naturalWidth));
+  await expect.poll(listTileWidths).toContain(512);
+  expect(blockedUrls.filter(url => !url.startsWith(server.apiUrl))).toEqual([]);
+});
