@@ -9,3 +9,7 @@ const MESSAGE_KEYS = {
 /** Returns the translation key for a failed write. */
 export const getErrorMessageKey = (error, defaultKey = 'error.save') =>
   MESSAGE_KEYS[error.code] ?? defaultKey;
+
+/** The end of a session aborts every request in progress, including the one that got the 401. */
+export const isSessionError = error =>
+  error.code === 'UNAUTHENTICATED' || error.name === 'AbortError';

@@ -10,6 +10,9 @@ import { joinDetails } from '../i18n/formatters.js';
 
 export const useEventPhase = event => useSelector(state => selectPhaseGetter(state)(event));
 
+export const useIsAttendable = event =>
+  useEventPhase(event) !== 'past' && event.status === 'published';
+
 /** Returns "42 riders", or null if nobody attends. */
 export function useAttendeeCountText(event) {
   const { t } = useTranslation();

@@ -13,30 +13,36 @@ const TAB_ICONS = {
   Settings: 'cog-outline',
 };
 
+function TabButton({ name, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  const color = isSelected ? 'accent' : 'onCardSecondary';
+
+  return (
+    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+      <Icon name={TAB_ICONS[name]} color={color} />
+      <AppText variant="badge" color={color} allowFontScaling={false} style={styles.label}>
+        {t(`tab.${name}`)}
+      </AppText>
+    </Touchable>
+  );
+}
+
 // The library's bar gives every tab the same width, which truncates labels at 320 points.
 export function TabBar({ state, navigation, insets }) {
-  const { t } = useTranslation();
   const styles = useStyles();
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map(({ key, name }, index) => {
-        const color = index === state.index ? 'accent' : 'onCardSecondary';
-        return (
-          <Touchable
-            key={key}
-            role="tab"
-            aria-selected={index === state.index}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <Icon name={TAB_ICONS[name]} color={color} />
-            <AppText variant="badge" color={color} allowFontScaling={false} style={styles.label}>
-              {t(`tab.${name}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <TabButton
+          key={key}
+          name={name}
+          isSelected={index === state.index}
+          onPress={() => navigation.navigate(name)}
+        />
+      ))}
     </View>
   );
 }

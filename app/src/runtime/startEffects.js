@@ -16,7 +16,7 @@ import { watchState } from './watchState.js';
  */
 export async function startEffects(store, dependencies) {
   const { storage, device } = dependencies.platform;
-  const offlineCache = createOfflineCache(storage, store);
+  const offlineCache = createOfflineCache(storage);
 
   const [values, queryCache] = await Promise.all([
     readPersistedValues(storage),

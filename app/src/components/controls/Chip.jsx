@@ -21,11 +21,13 @@ export function Chip({ label, leading, isSelected, ...props }) {
 const useStyles = createStyleHook(colors => ({
   chip: {
     minHeight: sizes.touchTarget,
+    minWidth: sizes.control,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },

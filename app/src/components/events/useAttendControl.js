@@ -6,7 +6,7 @@ import { selectIsAttending } from '../../data/slices/attendance.js';
 import { selectIsOffline } from '../../data/slices/connection.js';
 import { selectUserId } from '../../data/slices/session.js';
 import { showToast } from '../../data/slices/toast.js';
-import { useEventPhase } from '../../hooks/eventHooks.js';
+import { useIsAttendable } from '../../hooks/eventHooks.js';
 import { usePlatform } from '../../runtime/RuntimeContext.js';
 import { attendEvent, unattendEvent } from '../../services/attendance.js';
 import { useConfirmation } from '../ConfirmProvider.jsx';
@@ -21,12 +21,11 @@ export function useAttendControl(event, inactiveVariant) {
   const dispatch = useDispatch();
   const confirmAction = useConfirmation();
   const { haptics } = usePlatform();
-  const phase = useEventPhase(event);
+  const isAttendable = useIsAttendable(event);
   const isOffline = useSelector(selectIsOffline);
   const isAttending = useSelector(state => selectIsAttending(state, event.id));
 
   const title = getLocalizedText(event.title, i18n.language);
-  const isAttendable = event.status === 'published' && phase !== 'past';
 
   function toggleAttendance() {
     // The store is read here because a second tap can arrive before the next render.

@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { getErrorMessageKey } from '../../data/errorMessages.js';
+import { getErrorMessageKey, isSessionError } from '../../data/errorMessages.js';
 import { selectIsOffline } from '../../data/slices/connection.js';
 import { showToast } from '../../data/slices/toast.js';
 import { useConfirmation } from '../ConfirmProvider.jsx';
@@ -69,7 +69,7 @@ export function useEditorForm(
     showFieldErrors(result.error.fieldErrors);
     setErrorKey(getErrorMessageKey(result.error, failureKey));
     // Sign In opens above the form, which keeps its input.
-    if (result.error.code === 'UNAUTHENTICATED') navigation.navigate('SignIn');
+    if (isSessionError(result.error)) navigation.navigate('SignIn');
     return undefined;
   }
 

@@ -34,7 +34,7 @@ export function Screen({ isTab, title, actions, footer, children }) {
               onPress={() => navigation.goBack()}
             />
           )}
-          <View style={styles.content}>
+          <View style={isTab ? styles.tabTitle : styles.content}>
             {title ? (
               <AppText variant={isTab ? 'display' : 'heading'} role="heading">
                 {title}
@@ -53,9 +53,12 @@ export function Screen({ isTab, title, actions, footer, children }) {
 const useStyles = createStyleHook(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flex: 1 },
+  // With large text, the actions move below a tab's title instead of breaking it.
+  tabTitle: { flexGrow: 1, maxWidth: '100%' },
   header: {
     minHeight: sizes.control + 2 * spacing.sm,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -22,7 +22,7 @@ export function cacheQueryResults(store) {
   }
 }
 
-export function createOfflineCache(storage, store) {
+export function createOfflineCache(storage) {
   // Maps a cache key to the `data` that was last serialized, and the `length` of that text.
   const storedEntries = new Map();
 

@@ -3,19 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.jsx';
 import { PillButton } from '../../components/controls/PillButton.jsx';
-import { isPublished } from '../../components/events/filterEvents.js';
 import { useAttendControl } from '../../components/events/useAttendControl.js';
 import { WrapRow } from '../../components/layout/WrapRow.jsx';
 import { selectAttendeeCount } from '../../data/slices/attendance.js';
-import { useEventPhase } from '../../hooks/eventHooks.js';
+import { useIsAttendable } from '../../hooks/eventHooks.js';
 
 export function AttendanceBar({ event }) {
   const { t } = useTranslation();
-  const phase = useEventPhase(event);
+  const isAttendable = useIsAttendable(event);
   const count = useSelector(state => selectAttendeeCount(state, event));
-  const buttonProps = useAttendControl(event, 'solid');
-
-  const isAttendable = isPublished(event) && phase !== 'past';
+  const buttonProps = useAttendControl(event, isAttendable ? 'solid' : 'surface');
 
   return (
     <WrapRow>

@@ -10,7 +10,7 @@ import { Section } from '../../components/layout/Section.jsx';
 import { LinkRow } from '../../components/LinkRow.jsx';
 import { OrganizerLogo } from '../../components/organizers/OrganizerLogo.jsx';
 import { selectDeviceTimeZone, selectToday } from '../../data/slices/clock.js';
-import { useCountdownText } from '../../hooks/eventHooks.js';
+import { useCountdownText, useIsAttendable } from '../../hooks/eventHooks.js';
 import {
   formatEventPrice,
   formatEventSchedule,
@@ -25,10 +25,12 @@ export function EventFacts({ event }) {
   const today = useSelector(selectToday);
   const deviceTimeZone = useSelector(selectDeviceTimeZone);
   const countdownText = useCountdownText(event);
+  const isAttendable = useIsAttendable(event);
 
   const { track, organizer, registrationUrls } = event;
   const offset = formatForeignOffset(event, deviceTimeZone);
   const price = formatEventPrice(event, i18n);
+  const registrationLabel = t(isAttendable ? 'event.register' : 'event.registrationPage');
   const info = getLocalizedText(event.info ?? {}, i18n.language);
 
   return (
@@ -57,7 +59,7 @@ export function EventFacts({ event }) {
         <LinkRow
           key={url}
           icon="ticket-outline"
-          title={joinDetails([t('event.register'), index === 0 && price])}
+          title={joinDetails([registrationLabel, index === 0 && price])}
           url={url}
         />
       ))}

@@ -2,7 +2,7 @@ import { LANGUAGES } from '@amberlap/shared';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.jsx';
 import { Chips } from '../../components/controls/Chips.jsx';
@@ -19,6 +19,7 @@ import { selectLanguage } from '../../data/slices/settings.js';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames.js';
 import { changeLanguage } from '../../services/language.js';
 import { refreshUser } from '../../services/session.js';
+import { spacing } from '../../theme/dimensions.js';
 import { AccountActions } from './AccountActions.jsx';
 import { ContributionSettings } from './ContributionSettings.jsx';
 import { NotificationSettings } from './NotificationSettings.jsx';
@@ -47,7 +48,10 @@ export function SettingsScreen({ navigation }) {
 
   return (
     <Screen isTab title={t('tab.Settings')}>
-      <ScrollView {...scrollProps}>
+      <ScrollView
+        {...scrollProps}
+        contentContainerStyle={[scrollProps.contentContainerStyle, styles.content]}
+      >
         {user ? (
           <InfoRow
             icon="racing-helmet"
@@ -89,3 +93,5 @@ export function SettingsScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: spacing.sm } });

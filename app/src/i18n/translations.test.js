@@ -1,0 +1,80 @@
+import { FIELD_ERROR_CODES, LANGUAGES } from '@amberlap/shared';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { createI18n } from './createI18n.js';
+
+const ROOT_DIRECTORY = join(__dirname, '../../..');
+const PLURAL_SUFFIX_PATTERN = /_(zero|one|few|many|other)$/;
+
+/** Lists `[key, text]`, with plural suffixes. */
+function readTranslations(localeDirectory, language) {
+  const groups = JSON.parse(
+    readFileSync(join(ROOT_DIRECTORY, localeDirectory, `${language}.json`), 'utf8'),
+  );
+  return Object.entries(groups).flatMap(([group, texts]) =>
+    Object.entries(texts).map(([name, text]) => [`${group}.${name}`, text]),
+  );
+}
+
+function readSource(sourceDirectory) {
+  const directory = join(ROOT_DIRECTORY, sourceDirectory);
+  return readdirSync(directory, { recursive: true })
+    .filter(path => /(?<!\.test)\.jsx?$/.test(path))
+    .map(path => readFileSync(join(directory, path), 'utf8'))
+    .join('\n');
+}
+
+const listPlaceholders = text => (text.match(/{{.*?}}/g) ?? []).sort();
+
+describe.each([
+  ['app/src', 'app/src/i18n/locales'],
+  ['server/src', 'server/src/locales'],
+])('%s', (sourceDirectory, localeDirectory) => {
+  const englishEntries = readTranslations(localeDirectory, 'en');
+  const englishKeys = englishEntries.map(([key]) => key.replace(PLURAL_SUFFIX_PATTERN, ''));
+  const source = readSource(sourceDirectory);
+
+  test.each(LANGUAGES)('%s has every key, plural form and placeholder', language => {
+    const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
+    const expectedEntries = englishEntries.flatMap(([key, text]) =>
+      pluralCategories.map(category => [
+        key.replace(PLURAL_SUFFIX_PATTERN, `_${category}`),
+        listPlaceholders(text),
+      ]),
+    );
+    const entries = readTranslations(localeDirectory, language).map(([key, text]) => [
+      key,
+      listPlaceholders(text),
+    ]);
+    expect(Object.fromEntries(entries)).toEqual(Object.fromEntries(expectedEntries));
+  });
+
+  test('every literal key in the source has a translation', () => {
+    const sourceKeys = source.match(/(?<=')[a-z]\w+\.(?!jpg|mustache)[a-zA-Z]+(?=')/g);
+    expect(sourceKeys.filter(key => !englishKeys.includes(key) && key !== 'app.amberlap')).toEqual(
+      [],
+    );
+  });
+
+  test('every translation is used', () => {
+    const isUsed = key =>
+      [`'${key}'`, `\`${key.split('.')[0]}.$`, `, '${key.split('.')[0]}', t)`].some(text =>
+        source.includes(text),
+      );
+    expect(englishKeys.filter(key => !isUsed(key))).toEqual([]);
+  });
+});
+
+test('every field error code has a translation', () => {
+  const i18n = createI18n('en');
+  expect(FIELD_ERROR_CODES.filter(code => !i18n.exists(`fieldError.${code}`))).toEqual([]);
+});
+
+test.each([
+  ['lv', '0 braucēju, 1 braucējs, 2 braucēji, 10 braucēju, 11 braucēju, 21 braucējs'],
+  ['lt', '0 dalyvių, 1 dalyvis, 2 dalyviai, 10 dalyvių, 11 dalyvių, 21 dalyvis'],
+])('rider counts have the plural forms of %s', (language, expectedText) => {
+  const { t } = createI18n(language);
+  const texts = [0, 1, 2, 10, 11, 21].map(count => t('event.riderCount', { count }));
+  expect(texts.join(', ').replaceAll('\u00a0', ' ')).toBe(expectedText);
+});

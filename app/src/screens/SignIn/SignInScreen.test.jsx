@@ -1,0 +1,64 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  completeSignIn,
+  expectText,
+  fillField,
+  openSetting,
+  openTab,
+  pressButton,
+  requestSignInCode,
+} from '../../../test/actions.js';
+import { launchApp, network, platform, seeder } from '../../../test/fixture.js';
+
+const EMAIL = 'rider@example.test';
+
+beforeEach(async () => {
+  await launchApp();
+  await openSetting('Sign in');
+});
+
+test('accepts the email address and code as people type and paste them', async () => {
+  const code = await requestSignInCode(' Rider@Example.test ');
+  await fillField('Code', `${code.slice(0, 3)} ${code.slice(3)}`);
+  await expectText(EMAIL);
+});
+
+test('the session survives a restart', async () => {
+  await completeSignIn(EMAIL);
+  await launchApp();
+  await openTab('Settings');
+  await expectText(EMAIL);
+});
+
+test('asks for the notification permission and registers for push', async () => {
+  await completeSignIn();
+  await waitFor(() => expect(platform.pushGateway.isRegistered).toBe(true));
+});
+
+test('shows an invalid email address at the field', async () => {
+  await fillField('Email', 'rider@');
+  await pressButton('Send code');
+  await expectText(/^Enter an email address/);
+});
+
+test('shows a wrong code at the field', async () => {
+  const code = await requestSignInCode(EMAIL);
+  await fillField('Code', code === '000000' ? '000001' : '000000');
+  await expectText('That code is wrong or has expired');
+});
+
+test('signs in with a resent code', async () => {
+  await requestSignInCode(EMAIL);
+  await pressButton('Send a new code');
+  await expectText('New code sent');
+  await fillField('Code', await seeder.readSignInCode(EMAIL));
+  await expectText('Sign out');
+});
+
+test('keeps the email address when the server is unreachable', async () => {
+  network.disconnect(/POST/);
+  await fillField('Email', EMAIL);
+  await pressButton('Send code');
+  await expectText("Couldn't sign in, try again");
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
+});
