@@ -1,10 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 
-const ENTRY_POINT = fileURLToPath(new URL('../../server/src/main.js', import.meta.url));
+const ROOT_URL = new URL('../..', import.meta.url);
+const { scripts } = JSON.parse(readFileSync(new URL('package.json', ROOT_URL), 'utf8'));
+const START_ARGUMENTS = scripts.start.split(' ').slice(1);
 
 export const buildServerEnvironment = variables => ({
   SMTP_URL: 'smtp://unused.invalid',
@@ -16,9 +18,9 @@ export const buildServerEnvironment = variables => ({
   ...variables,
 });
 
-/** Runs `entryPoint`, whose first output is a JSON line with its `port`, in a child process. */
-export async function spawnServer(entryPoint, environment) {
-  const child = spawn(process.execPath, [entryPoint], { env: environment });
+/** Runs Node with `nodeArguments`. The program's first output is a JSON line with its `port`. */
+export async function spawnServer(nodeArguments, environment) {
+  const child = spawn(process.execPath, nodeArguments, { cwd: ROOT_URL, env: environment });
   const exitCode = once(child, 'close').then(([code]) => code);
   let errorOutput = '';
   child.stderr.on('data', chunk => (errorOutput += chunk));
@@ -40,4 +42,4 @@ export async function spawnServer(entryPoint, environment) {
 
 /** Runs what `npm start` runs. `variables` needs DATABASE_URL. */
 export const startProductionServer = variables =>
-  spawnServer(ENTRY_POINT, buildServerEnvironment(variables));
+  spawnServer(START_ARGUMENTS, buildServerEnvironment(variables));

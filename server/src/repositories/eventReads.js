@@ -1,6 +1,12 @@
 import { MAX_EVENT_DAYS } from '@amberlap/shared';
-import { queryColumn, queryRow, queryValue } from '../database.js';
-import { DETAIL_COLUMNS, EVENT_TABLES, SUMMARY_COLUMNS } from './eventColumns.js';
+import { queryRow, queryValue } from '../database.js';
+import {
+  DETAIL_COLUMNS,
+  EVENT_TABLES,
+  FEED_COLUMNS,
+  LINK_COLUMNS,
+  SUMMARY_COLUMNS,
+} from './eventColumns.js';
 import { buildJsonArray, buildJsonObject } from './sqlFragments.js';
 
 // Covered dates are within this interval of start_at in any time zone. The bounds on start_at
@@ -31,8 +37,8 @@ function buildCondition({ after, ...filter }) {
   return { condition: conditions.join(' AND '), values };
 }
 
-/** Returns `{ itemsJson, lastKey }`. `lastKey` is `{ start, id }` if more events follow. */
-export function findEventPage(database, filter, limit) {
+/** Returns the Buffer `itemsJson`, and `lastKey`, which is `{ start, id }` if more events follow. */
+export async function findEventPage(database, filter, limit) {
   const { condition, values } = buildCondition(filter);
   const limitParameter = `$${values.length + 1}::integer`;
   const itemsQuery = `
@@ -41,26 +47,33 @@ export function findEventPage(database, filter, limit) {
   const boundaryQuery = `
     SELECT e.start_at AS start, e.id FROM events e
     WHERE ${condition} ORDER BY e.start_at, e.id OFFSET ${limitParameter} - 1 LIMIT 2`;
-  return queryRow(
+  // pg decodes every value as UTF-8, and Express encodes it again. For text that is not ASCII, both
+  // passes together take six times as long as decoding base64.
+  const { encodedItems, boundaryKeys } = await queryRow(
     database,
-    `SELECT ${buildJsonArray(itemsQuery)}::text AS "itemsJson",
+    `SELECT encode(convert_to(${buildJsonArray(itemsQuery)}::text, 'UTF8'), 'base64') AS "encodedItems",
             ${buildJsonArray(boundaryQuery)} AS "boundaryKeys"`,
     [...values, limit],
-  ).then(({ itemsJson, boundaryKeys: [lastKey, nextKey] }) => ({
-    itemsJson,
-    lastKey: nextKey && lastKey,
-  }));
+  );
+  const [lastKey, nextKey] = boundaryKeys;
+  return { itemsJson: Buffer.from(encodedItems, 'base64'), lastKey: nextKey && lastKey };
 }
 
-export function listEventDetails(database, filter, limit = null) {
+function listEvents(database, columns, filter, limit = null) {
   const { condition, values } = buildCondition(filter);
-  return queryColumn(
-    database,
-    `SELECT ${buildJsonObject(DETAIL_COLUMNS)} FROM ${EVENT_TABLES}
-     WHERE ${condition} ORDER BY e.start_at, e.id LIMIT $${values.length + 1}`,
-    [...values, limit],
-  );
+  const query = `
+    SELECT ${columns} FROM ${EVENT_TABLES}
+    WHERE ${condition} ORDER BY e.start_at, e.id LIMIT $${values.length + 1}`;
+  return queryValue(database, `SELECT ${buildJsonArray(query)}`, [...values, limit]);
 }
+
+export const listEventDetails = (database, filter) => listEvents(database, DETAIL_COLUMNS, filter);
+
+export const listFeedEvents = (database, organizerId) =>
+  listEvents(database, FEED_COLUMNS, { organizerId });
+
+export const listEventLinks = (database, filter, limit) =>
+  listEvents(database, LINK_COLUMNS, filter, limit);
 
 const DETAIL_QUERY = `
   SELECT ${buildJsonObject(DETAIL_COLUMNS)}::text FROM ${EVENT_TABLES} WHERE e.id = $1`;

@@ -2,7 +2,7 @@
 // than its push registration, enabled by the user's preferences and not yet acknowledged.
 import { MAX_PAGE_SIZE } from '@amberlap/shared';
 import { queryRows } from '../database.js';
-import { EVENT_TABLES, SUMMARY_COLUMNS } from './eventColumns.js';
+import { EVENT_TABLES, LINK_COLUMNS } from './eventColumns.js';
 import { buildJsonObject } from './sqlFragments.js';
 
 const MESSAGE_LIFETIME = `interval '7 days'`;
@@ -26,7 +26,7 @@ export const listPendingMessages = (database, sessionId) =>
        WHERE s.id = $1 AND m.created_at > now() - ${MESSAGE_LIFETIME}
        ORDER BY m.event_id, m.kind, m.created_at DESC
      )
-     SELECT m.id, m.kind, ${buildJsonObject(SUMMARY_COLUMNS)} AS event
+     SELECT m.id, m.kind, ${buildJsonObject(LINK_COLUMNS)} AS event
      FROM ${EVENT_TABLES} JOIN newest m ON m.event_id = e.id
      WHERE NOT EXISTS (SELECT FROM push_acknowledgements WHERE session_id = $1 AND message_id = m.id)
      ORDER BY m.created_at LIMIT ${MAX_PAGE_SIZE}`,

@@ -4,7 +4,7 @@ import { createGuards } from '../middleware/authentication.js';
 import { parseMultipart } from '../middleware/parseMultipart.js';
 import { createRateLimiter } from '../middleware/rateLimiter.js';
 import { parseInput } from '../parseInput.js';
-import { listEventDetails } from '../repositories/eventReads.js';
+import { listFeedEvents } from '../repositories/eventReads.js';
 import { findOrganizer, listOrganizersJson } from '../repositories/organizers.js';
 import {
   submitNewOrganizer,
@@ -28,7 +28,7 @@ export function registerOrganizerRoutes(app, dependencies) {
   app.get('/organizers/:id/calendar.ics', async (request, response) => {
     const { language = DEFAULT_LANGUAGE } = parseInput(feedQuerySchema, request.query);
     const organizer = requireRecord(await findOrganizer(pool, request.params.id), 'organizer');
-    const events = await listEventDetails(pool, { organizerId: organizer.id });
+    const events = await listFeedEvents(pool, organizer.id);
     response
       .type('ics')
       .send(renderCalendarFeed({ organizer, events }, language, config.publicUrl));

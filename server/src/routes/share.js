@@ -1,6 +1,6 @@
 import { DEFAULT_LANGUAGE, LANGUAGES } from '@amberlap/shared';
 import { requireRecord } from '../ApiError.js';
-import { findEvent, listEventDetails } from '../repositories/eventReads.js';
+import { findEvent, listEventLinks } from '../repositories/eventReads.js';
 import { findOrganizer } from '../repositories/organizers.js';
 import {
   renderEventPage,
@@ -24,7 +24,7 @@ export function registerShareRoutes(app, { pool, config }) {
   app.get('/share/organizers/:id', async (request, response) => {
     const organizer = requireRecord(await findOrganizer(pool, request.params.id), 'organizer');
     const filter = { organizerId: organizer.id, upcomingAt: new Date() };
-    const events = await listEventDetails(pool, filter, MAX_LISTED_EVENT_COUNT);
+    const events = await listEventLinks(pool, filter, MAX_LISTED_EVENT_COUNT);
     const language = negotiateLanguage(request, response);
     response.send(renderOrganizerPage({ organizer, events }, language, config.publicUrl));
   });

@@ -14,7 +14,7 @@ function decodeCursor(cursor) {
   return sortKey;
 }
 
-/** Returns the text of `{ items, nextCursor }` for the output of eventQuerySchema. */
+/** Returns the JSON bytes of `{ items, nextCursor }` for the output of eventQuerySchema. */
 export async function getEventPageJson({ pool }, { limit, cursor, ...query }) {
   const filter = {
     ...query,
@@ -23,5 +23,6 @@ export async function getEventPageJson({ pool }, { limit, cursor, ...query }) {
   };
   const { itemsJson, lastKey } = await findEventPage(pool, filter, limit);
   const nextCursor = lastKey ? encodeCursor(lastKey) : null;
-  return `{"items":${itemsJson},"nextCursor":${JSON.stringify(nextCursor)}}`;
+  const prefix = `{"nextCursor":${JSON.stringify(nextCursor)},"items":`;
+  return Buffer.concat([Buffer.from(prefix), itemsJson, Buffer.from('}')]);
 }

@@ -4,14 +4,11 @@ import {
   getLocalizedText,
   getOrganizerShareUrl,
 } from '@amberlap/shared';
-import createCalendar from 'ical-generator';
 import { formatTitle } from './eventText.js';
-
-const REFRESH_INTERVAL_SECONDS = 60 * 60;
+import { escapeText, formatDateTime, joinContentLines } from './icalendar.js';
 
 // RFC 5545 requires at least one component, which a feed without events would lack.
-// ical-generator emits a VTIMEZONE only for local times, and this feed uses UTC.
-const UTC_TIME_ZONE_COMPONENT = [
+const UTC_TIME_ZONE_LINES = [
   'BEGIN:VTIMEZONE',
   'TZID:UTC',
   'BEGIN:STANDARD',
@@ -20,34 +17,41 @@ const UTC_TIME_ZONE_COMPONENT = [
   'TZOFFSETTO:+0000',
   'END:STANDARD',
   'END:VTIMEZONE',
-].join('\r\n');
+];
 
-function buildFeedEvent(event, language, publicUrl) {
+function renderEvent(event, language, publicUrl) {
   const url = getEventShareUrl(publicUrl, event.id);
   const paragraphs = [event.cancellationReason, getLocalizedText(event.info, language), url];
-  return {
-    id: event.id,
-    sequence: event.revision,
-    stamp: new Date(event.updatedAt),
-    start: new Date(event.start),
+  return joinContentLines([
+    'BEGIN:VEVENT',
+    `UID:${event.id}`,
+    `SEQUENCE:${event.revision}`,
+    `DTSTAMP:${formatDateTime(event.updatedAt)}`,
+    `DTSTART:${formatDateTime(event.start)}`,
     // DTEND must be later than DTSTART.
-    end: event.end === event.start ? null : new Date(event.end),
-    summary: formatTitle(event, language),
-    description: paragraphs.filter(Boolean).join('\n\n'),
-    location: formatTrackLocation(event.track),
-    status: event.status === 'cancelled' ? 'CANCELLED' : 'CONFIRMED',
-    url,
-  };
+    ...(event.end === event.start ? [] : [`DTEND:${formatDateTime(event.end)}`]),
+    `SUMMARY:${escapeText(formatTitle(event, language))}`,
+    `DESCRIPTION:${escapeText(paragraphs.filter(Boolean).join('\n\n'))}`,
+    `LOCATION:${escapeText(formatTrackLocation(event.track))}`,
+    `STATUS:${event.status === 'cancelled' ? 'CANCELLED' : 'CONFIRMED'}`,
+    `URL:${url}`,
+    'END:VEVENT',
+  ]);
 }
 
 export function renderCalendarFeed({ organizer, events }, language, publicUrl) {
-  const calendar = createCalendar({
-    // ical-generator escapes the text of events, but not the name of the calendar.
-    name: organizer.name.replace(/[\\;,]/g, '\\$&'),
-    prodId: { company: 'Amberlap', product: 'Race calendar', language },
-    url: getOrganizerShareUrl(publicUrl, organizer.id),
-    ttl: REFRESH_INTERVAL_SECONDS,
-    events: events.map(event => buildFeedEvent(event, language, publicUrl)),
-  });
-  return calendar.toString().replace(/END:VCALENDAR$/, `${UTC_TIME_ZONE_COMPONENT}\r\n$&\r\n`);
+  const header = joinContentLines([
+    'BEGIN:VCALENDAR',
+    'VERSION:2.0',
+    `PRODID:-//Amberlap//Race calendar//${language.toUpperCase()}`,
+    `URL:${getOrganizerShareUrl(publicUrl, organizer.id)}`,
+    // Some clients read the standard properties and others their X- equivalents.
+    `NAME:${escapeText(organizer.name)}`,
+    `X-WR-CALNAME:${escapeText(organizer.name)}`,
+    'REFRESH-INTERVAL;VALUE=DURATION:PT1H',
+    'X-PUBLISHED-TTL:PT1H',
+    ...UTC_TIME_ZONE_LINES,
+  ]);
+  const components = events.map(event => renderEvent(event, language, publicUrl));
+  return [header, ...components, joinContentLines(['END:VCALENDAR'])].join('');
 }

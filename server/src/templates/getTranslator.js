@@ -1,18 +1,14 @@
 import { readFileSync } from 'node:fs';
-import { DEFAULT_LANGUAGE, LANGUAGES } from '@amberlap/shared';
-import { createInstance } from 'i18next';
+import { LANGUAGES } from '@amberlap/shared';
+import Mustache from 'mustache';
 
 const readLocale = language =>
   JSON.parse(readFileSync(new URL(`../locales/${language}.json`, import.meta.url), 'utf8'));
 
-const i18n = createInstance();
-await i18n.init({
-  resources: Object.fromEntries(
-    LANGUAGES.map(language => [language, { translation: readLocale(language) }]),
-  ),
-  fallbackLng: DEFAULT_LANGUAGE,
-  // Translations are plain text. Mustache and ical-generator escape them for their formats.
-  interpolation: { escapeValue: false },
-});
+const LOCALES = Object.fromEntries(LANGUAGES.map(language => [language, readLocale(language)]));
 
-export const getTranslator = language => i18n.getFixedT(language);
+/** Returns `t(key, values)`. Its result is plain text, which each template escapes for its format. */
+export const getTranslator = language => (key, values) => {
+  const [group, name] = key.split('.');
+  return Mustache.render(LOCALES[language][group][name], values, {}, { escape: String });
+};

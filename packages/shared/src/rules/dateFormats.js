@@ -1,5 +1,5 @@
 import { getLocalDate, getLocalTime, getMonth } from './dates.js';
-import { moment } from './moment.js';
+import { moment, parseDate } from './moment.js';
 
 const COMMON_PATTERNS = { weekday: 'ddd', month: 'MMMM' };
 
@@ -53,7 +53,7 @@ const PATTERNS = {
 
 /** Formats a date or month. `style` is a key of PATTERNS.en. */
 export const formatDate = (date, style, language) =>
-  moment.utc(date).locale(language).format(PATTERNS[language][style]);
+  parseDate(date).locale(language).format(PATTERNS[language][style]);
 
 /** Returns, in English, "18 Jun", "18–20 Jun" or "30 Oct – 1 Nov". */
 export function formatDateRange({ firstDate, lastDate }, language) {

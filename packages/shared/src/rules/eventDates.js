@@ -1,6 +1,6 @@
 import { MAX_EVENT_DAYS } from '../constants.js';
 import { getLocalDate } from './dates.js';
-import { moment } from './moment.js';
+import { parseInstant } from './moment.js';
 
 /**
  * Returns the first and last date that an event covers in its track's `timeZone`. `end` is
@@ -22,5 +22,5 @@ export function getEventPhase({ firstDate, lastDate }, today) {
 
 /** The limit counts calendar days in `timeZone`, so it is 167 or 169 hours across a DST change. */
 export function exceedsMaxDuration({ start, end }, timeZone) {
-  return moment.tz(start, timeZone).add(MAX_EVENT_DAYS, 'days').isBefore(end);
+  return parseInstant(start, timeZone).add(MAX_EVENT_DAYS, 'days').isBefore(end);
 }

@@ -16,3 +16,10 @@ moment.updateLocale('lt', {
 moment.locale('en');
 
 export { moment };
+
+// Date parses ISO strings many times faster than moment does.
+
+/** `date` is YYYY-MM-DD or YYYY-MM. The result is midnight UTC. */
+export const parseDate = date => moment.utc(new Date(date));
+
+export const parseInstant = (instant, timeZone) => moment.utc(new Date(instant)).tz(timeZone);
