@@ -6,7 +6,9 @@ import { BUILD_DIRECTORY } from './paths.js';
 import { buildReleaseBundle, compileBytecode } from './releaseBundle.js';
 
 const PLACEHOLDER_API_URL = 'https://amberlap.example';
-const BYTES_PER_MEGABYTE = 1_000_000;
+const MAP_TILES_URL = new URL('../src/assets/map/tiles.json', import.meta.url);
+
+const formatMegabytes = byteCount => `${(byteCount / 1_000_000).toFixed(2)} MB`;
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? PLACEHOLDER_API_URL;
 console.log(`API URL: ${apiUrl}`);
@@ -23,5 +25,9 @@ for (const platform of ['ios', 'android']) {
   console.log(`${platform}: ${sourceMap.sources.length} modules bundled, none from dev/`);
 
   const { size } = statSync(compileBytecode(bundleFile));
-  console.log(`${platform}: ${(size / BYTES_PER_MEGABYTE).toFixed(2)} MB of Hermes bytecode`);
+  // The tiles are ASCII strings, which have the same size in bytecode.
+  const sizeWithoutMap = size - statSync(MAP_TILES_URL).size;
+  console.log(
+    `${platform}: ${formatMegabytes(size)} of Hermes bytecode, ${formatMegabytes(sizeWithoutMap)} without the map tiles`,
+  );
 }

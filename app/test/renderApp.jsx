@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers';
 import { act, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { createFakePlatform } from '../../dev/standIns/createFakePlatform.js';
@@ -38,6 +39,9 @@ export function terminateApp() {
     unmount?.();
     controller.abort();
     pushGateway.stopDelivery();
-    store.dispatch(baseApi.util.resetApiState());
+    const resetApi = () => store.dispatch(baseApi.util.resetApiState());
+    resetApi();
+    // Each request that the reset aborts starts a 60 s timer, which would keep Jest running.
+    setImmediate(resetApi);
   }
 }

@@ -4,6 +4,7 @@ import helmet from 'helmet';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandler.js';
 import { parseIdParameter } from './middleware/parseIdParameter.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
+import { requireRevalidation } from './middleware/requireRevalidation.js';
 import { registerRoutes } from './routes/index.js';
 
 const MAX_JSON_BODY_SIZE = '256kb';
@@ -15,6 +16,7 @@ export function createApp(dependencies) {
   app.set('trust proxy', config.trustProxyHops);
   app.use(createRequestLogger(logger));
   app.use(helmet());
+  app.use(requireRevalidation);
   app.use(compression());
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
   app.param(['id', 'trackId', 'userId'], parseIdParameter);

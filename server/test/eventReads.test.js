@@ -41,6 +41,10 @@ describe('GET /events', () => {
     expect(await listEventIds(range)).toHaveLength(expectedCount);
   });
 
+  test('must be revalidated by HTTP caches', async () => {
+    await guest.get('/events').expect('Cache-Control', 'no-cache');
+  });
+
   test('filters by organizer', async () => {
     const { id: organizerId } = await seeder.publishOrganizer({ name: 'Žaibo Trasa' });
     const event = await seeder.publishEvent({ organizerId });

@@ -61,7 +61,10 @@ describe('visibility', () => {
   test('an approved photo is public on its event', async () => {
     await seeder.approveSubmission(await submitPhoto());
     const [{ path }] = (await seeder.getEvent(event.id)).media;
-    await guest.get(path).expect(200);
+    await guest
+      .get(path)
+      .expect(200)
+      .expect('Cache-Control', /^public/);
   });
 
   test('event summaries count the published photos and results', async () => {

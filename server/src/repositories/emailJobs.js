@@ -1,5 +1,6 @@
 import PgBoss from 'pg-boss';
-import { createJobDatabase } from '../database.js';
+import { createJobDatabase, runTransaction } from '../database.js';
+import { acquireLock } from './locks.js';
 
 const QUEUE_NAME = 'attendee-email';
 
@@ -9,8 +10,12 @@ const RETRY_OPTIONS = { retryLimit: 30, retryDelay: 1, retryBackoff: true };
 export async function startJobQueue(pool, logger) {
   const jobQueue = new PgBoss({ db: createJobDatabase(pool), schedule: false });
   jobQueue.on('error', error => logger.error({ error }, 'job queue maintenance failed'));
-  await jobQueue.start();
-  await jobQueue.createQueue(QUEUE_NAME, RETRY_OPTIONS);
+  await runTransaction(pool, async client => {
+    // pg-boss deadlocks when two processes create its tables at the same time.
+    await acquireLock(client, 'job-queue-setup');
+    await jobQueue.start();
+    await jobQueue.createQueue(QUEUE_NAME, RETRY_OPTIONS);
+  });
   return jobQueue;
 }
 

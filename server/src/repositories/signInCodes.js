@@ -1,9 +1,5 @@
 import { queryRows, queryValue } from '../database.js';
 
-/** Serializes the transactions that issue codes for `email`. */
-export const lockEmail = (database, email) =>
-  queryRows(database, 'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [email]);
-
 export const countCodesInLastHour = (database, email) =>
   queryValue(
     database,

@@ -2,13 +2,13 @@ import { createHash, randomBytes, randomInt } from 'node:crypto';
 import { DEFAULT_LANGUAGE, SIGN_IN_CODE_LENGTH } from '@amberlap/shared';
 import { ApiError } from '../ApiError.js';
 import { runTransaction } from '../database.js';
+import { acquireLock } from '../repositories/locks.js';
 import { findSession, insertSession, renewSession } from '../repositories/sessions.js';
 import {
   consumeCode,
   countCodesInLastHour,
   deleteCode,
   insertCode,
-  lockEmail,
 } from '../repositories/signInCodes.js';
 import { upsertUser } from '../repositories/users.js';
 import { renderSignInEmail } from '../templates/emails.js';
@@ -25,7 +25,7 @@ const hashCode = (email, code) => hashSecret(`${email}:${code}`);
 export async function sendSignInCode({ pool, mailer }, { email, language = DEFAULT_LANGUAGE }) {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const codeId = await runTransaction(pool, async client => {
-    await lockEmail(client, email);
+    await acquireLock(client, email);
     if ((await countCodesInLastHour(client, email)) >= MAX_CODES_PER_HOUR) {
       throw new ApiError('RATE_LIMITED', `at most ${MAX_CODES_PER_HOUR} codes per email per hour`);
     }

@@ -1,7 +1,7 @@
 import { requireRecord } from '../ApiError.js';
 import { runTransaction } from '../database.js';
 import { lockEventsOfTrack, updateCoveredDates } from '../repositories/eventWrites.js';
-import { lockPublication } from '../repositories/publicationLock.js';
+import { lockPublication } from '../repositories/locks.js';
 import { findTrack, upsertTrack } from '../repositories/tracks.js';
 
 /** After a change of `timeZone`, the track's events keep their instants and get new dates. */

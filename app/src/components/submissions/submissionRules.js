@@ -7,9 +7,11 @@ export const STATUS_TONES = {
   rejected: 'error',
 };
 
-/** Returns the newest submission that matches, unless it was approved. */
-export function findOpenSubmission(submissions, isMatch) {
-  const submission = submissions?.find(isMatch);
+/** Returns the newest submission of `kind`, for `targetId` if given, unless it was approved. */
+export function findOpenSubmission(submissions, kind, targetId) {
+  const submission = submissions?.find(
+    item => item.kind === kind && (!targetId || item.targetId === targetId),
+  );
   return submission?.status === 'approved' ? undefined : submission;
 }
 

@@ -41,10 +41,11 @@ export function createOfflineCache(storage) {
     return evictedKeys;
   }
 
-  /** Returns the state of the queryCache slice. A corrupt entry is a cache miss. */
+  /** Returns the state of the queryCache slice. A failed read or corrupt entry is a cache miss. */
   async function readEntries() {
     const queryCache = {};
-    const storageKeys = (await storage.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX));
+    const allKeys = await storage.getAllKeys().catch(() => []);
+    const storageKeys = allKeys.filter(key => key.startsWith(KEY_PREFIX));
     const parseText = text => ({ entry: parseEntry(text), length: text.length });
     await Promise.all(
       storageKeys.map(async storageKey => {

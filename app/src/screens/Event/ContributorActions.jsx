@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { isPublished } from '../../components/events/filterEvents.js';
 import { InfoRow } from '../../components/InfoRow.jsx';
 import { Section } from '../../components/layout/Section.jsx';
+import { findOpenSubmission } from '../../components/submissions/submissionRules.js';
 import { useOwnSubmissionsQuery } from '../../data/recordQueries.js';
 import { selectUser } from '../../data/slices/session.js';
 
@@ -18,6 +19,7 @@ function ActionRows({ event, user }) {
   const isSubmitter = submissions.some(
     ({ kind, targetId }) => kind === 'event' && targetId === eventId,
   );
+  const cancellation = findOpenSubmission(submissions, 'cancellation', eventId);
 
   return (
     <Section title={t('settings.contribute')}>
@@ -45,7 +47,13 @@ function ActionRows({ event, user }) {
           icon="calendar-remove-outline"
           color="error"
           title={t('cancellation.title')}
-          onPress={() => navigation.navigate('CancelEvent', { eventId, title: event.title })}
+          onPress={() =>
+            navigation.navigate('CancelEvent', {
+              eventId,
+              title: event.title,
+              submission: cancellation,
+            })
+          }
         />
       )}
     </Section>

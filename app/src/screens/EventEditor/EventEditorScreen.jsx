@@ -1,9 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useEditorData } from '../../components/forms/useEditorData.js';
 import { QueryScreen } from '../../components/layout/QueryScreen.jsx';
-import { getEditorSource } from '../../components/submissions/submissionRules.js';
+import {
+  findOpenSubmission,
+  getEditorSource,
+} from '../../components/submissions/submissionRules.js';
 import { eventsApi } from '../../data/api/eventsApi.js';
-import { useEventReferenceQueries } from '../../data/recordQueries.js';
+import { useEventReferenceQueries, useOwnSubmissionsQuery } from '../../data/recordQueries.js';
 import { combineQueries, useCachedQuery } from '../../data/useCachedQuery.js';
 import { EventForm } from './EventForm.jsx';
 
@@ -12,18 +15,27 @@ import { EventForm } from './EventForm.jsx';
  * continues an open submission; `organizerId` preselects the organizer of a new event.
  */
 export function EventEditorScreen({ route }) {
-  const { eventId, isDuplicate, submission, organizerId } = route.params;
+  const { eventId, isDuplicate, organizerId } = route.params;
   const eventQuery = useCachedQuery(eventsApi.getEvent, eventId ?? skipToken);
-  const query = combineQueries({ ...useEventReferenceQueries(), event: eventId && eventQuery });
+  const query = combineQueries({
+    ...useEventReferenceQueries(),
+    submissions: useOwnSubmissionsQuery(),
+    event: eventId && eventQuery,
+  });
   const data = useEditorData(query);
 
   if (!data) return <QueryScreen query={query} />;
 
-  const { event, ...references } = data;
+  const { event, submissions, ...references } = data;
+  const publishedEvent = isDuplicate ? undefined : event;
+  // Submitting replaces the user's open edit, so the editor continues it.
+  const submission =
+    route.params.submission ??
+    (publishedEvent && findOpenSubmission(submissions, 'eventEdit', eventId));
   return (
     <EventForm
       source={getEditorSource(submission, event) ?? { organizerId }}
-      publishedEvent={isDuplicate ? undefined : event}
+      publishedEvent={publishedEvent}
       isDuplicate={isDuplicate}
       submission={submission}
       references={references}

@@ -130,6 +130,15 @@ describe('a published event', () => {
     });
   });
 
+  test('keeps the changes of a pending edit when it is edited again', async () => {
+    await openEvent(member);
+    await pressButton('Edit event');
+    await fillField('Entry price', '70');
+    await submitForReview();
+    await pressButton('Edit event');
+    expect(await screen.findByLabelText('Entry price')).toHaveDisplayValue('70');
+  });
+
   test('is duplicated to a new date with the same local times and length', async () => {
     await openEvent(member);
     await pressButton('Duplicate to a new date');

@@ -21,10 +21,7 @@ export function OrganizerEditorScreen({ route }) {
     <OrganizerForm
       organizerId={organizerId}
       organizer={data.organizers.find(({ id }) => id === organizerId)}
-      submission={findOpenSubmission(
-        data.submissions,
-        item => item.kind === 'organizer' && item.targetId === organizerId,
-      )}
+      submission={findOpenSubmission(data.submissions, 'organizer', organizerId)}
     />
   );
 }

@@ -10,7 +10,7 @@ export function ContributionSettings({ user, submissions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  const application = findOpenSubmission(submissions, ({ kind }) => kind === 'application');
+  const application = findOpenSubmission(submissions, 'application');
   const applicationHint = t(
     canContribute(user) ? 'application.contributorHint' : 'application.riderHint',
   );

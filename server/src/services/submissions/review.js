@@ -1,7 +1,7 @@
 import { runTransaction } from '../../database.js';
 import { listEventDetails } from '../../repositories/eventReads.js';
 import { listOrganizersByIds } from '../../repositories/organizers.js';
-import { lockPublication } from '../../repositories/publicationLock.js';
+import { lockPublication } from '../../repositories/locks.js';
 import { listPendingSubmissions } from '../../repositories/submissions.js';
 import { lockUser } from '../../repositories/users.js';
 import { deleteUnusedFiles } from '../uploads.js';
