@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { openLink } from '../../services/links.js';
 import { sizes, spacing } from '../../theme/index.js';
@@ -7,21 +8,17 @@ import { RoundButton } from '../controls/RoundButton.jsx';
 import { getContactIcon, getContactName, getCopyText } from './contactPresentation.js';
 
 const BUTTON_GAP = spacing.xs;
-// The screen's padding and the summary card's, on both sides.
-const HORIZONTAL_PADDING = 2 * (spacing.lg + spacing.xl);
 
-/** One row of buttons, for as many of `contacts` as fit in a summary card. */
+/** One row of buttons, for as many of `contacts` as fit. */
 export function ContactButtons({ contacts }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { width } = useWindowDimensions();
+  const [rowWidth, setRowWidth] = useState(Infinity);
 
-  const buttonCount = Math.floor(
-    (width - HORIZONTAL_PADDING + BUTTON_GAP) / (sizes.control + BUTTON_GAP),
-  );
+  const buttonCount = Math.floor((rowWidth + BUTTON_GAP) / (sizes.control + BUTTON_GAP));
 
   return (
-    <View style={styles.row}>
+    <View onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)} style={styles.row}>
       {contacts.slice(0, buttonCount).map(contact => (
         <RoundButton
           key={contact.kind + contact.url}
@@ -36,4 +33,13 @@ export function ContactButtons({ contacts }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: BUTTON_GAP } });
+const styles = StyleSheet.create({
+  // Until the row is measured, the buttons that do not fit wrap out of view.
+  row: {
+    height: sizes.control,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: BUTTON_GAP,
+    overflow: 'hidden',
+  },
+});
