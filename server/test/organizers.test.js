@@ -36,6 +36,14 @@ describe('page edit', () => {
     });
   });
 
+  test.each([
+    [{ name: 'tooLong' }, { name: 'a'.repeat(121) }],
+    [{ 'description.et': 'tooLong' }, { description: { et: 'a'.repeat(5001) } }],
+    [{ socials: 'tooMany' }, { socials: Array(11).fill({ url: 't.me/club' }) }],
+  ])('returns 400 with %j', async (fieldErrors, changes) => {
+    expect(await sendEdit(changes)).toMatchObject({ status: 400, body: { fieldErrors } });
+  });
+
   test('returns 403 for a member of another organizer', async () => {
     const { id: organizerId } = await seeder.publishOrganizer({ name: 'Žaibo Trasa' });
     await sendEdit({}, await seeder.signInContributor({ organizerId })).expect(403);

@@ -1,9 +1,10 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard } from 'react-native';
 import { AppDialog } from './AppDialog.jsx';
 import { AppText } from './AppText.jsx';
 import { PillButton } from './controls/PillButton.jsx';
+import { OverflowView } from './layout/OverflowView.jsx';
 
 const ConfirmContext = createContext(null);
 
@@ -42,9 +43,9 @@ export function ConfirmProvider({ children }) {
             </>
           }
         >
-          <ScrollView>
+          <OverflowView>
             <AppText color="textSecondary">{request.message}</AppText>
-          </ScrollView>
+          </OverflowView>
         </AppDialog>
       )}
     </ConfirmContext>

@@ -1,3 +1,4 @@
+import { OverflowView } from './OverflowView.jsx';
 import { QueryState } from './QueryState.jsx';
 import { Screen } from './Screen.jsx';
 
@@ -5,7 +6,9 @@ import { Screen } from './Screen.jsx';
 export function QueryScreen({ query }) {
   return (
     <Screen>
-      <QueryState query={query} />
+      <OverflowView>
+        <QueryState query={query} />
+      </OverflowView>
     </Screen>
   );
 }

@@ -42,13 +42,11 @@ export function ScheduleFields({ defaultDaySpan }) {
   const end = useField('end');
 
   function changeStart(value) {
-    if (value.date !== start.value.date) {
-      const daySpan = getDaySpan({ start: start.value, end: end.value });
-      const endDate =
-        daySpan === undefined && end.value.date
-          ? end.value.date
-          : addDays(value.date, daySpan ?? defaultDaySpan);
-      end.setValue({ ...end.value, date: endDate });
+    const daySpan = end.value.date
+      ? getDaySpan({ start: start.value, end: end.value })
+      : defaultDaySpan;
+    if (value.date !== start.value.date && daySpan !== undefined) {
+      end.setValue({ ...end.value, date: addDays(value.date, daySpan) });
     }
     start.setValue(value);
   }

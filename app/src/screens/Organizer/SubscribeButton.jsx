@@ -5,6 +5,7 @@ import { AppDialog } from '../../components/AppDialog.jsx';
 import { AppText } from '../../components/AppText.jsx';
 import { PillButton } from '../../components/controls/PillButton.jsx';
 import { RoundButton } from '../../components/controls/RoundButton.jsx';
+import { OverflowView } from '../../components/layout/OverflowView.jsx';
 import { usePlatform } from '../../runtime/RuntimeContext.js';
 import { copyText, openLink, shareLines } from '../../services/links.js';
 
@@ -44,10 +45,12 @@ export function SubscribeButton({ organizerId }) {
       />
       {isDialogOpen && (
         <AppDialog title={t('organizer.subscribe')} actions={dialogActions} onDismiss={closeDialog}>
-          <AppText>{t('organizer.subscribeHint')}</AppText>
-          <AppText selectable variant="caption" color="textSecondary">
-            {feedUrl}
-          </AppText>
+          <OverflowView>
+            <AppText>{t('organizer.subscribeHint')}</AppText>
+            <AppText selectable variant="caption" color="textSecondary">
+              {feedUrl}
+            </AppText>
+          </OverflowView>
         </AppDialog>
       )}
     </>
