@@ -59,6 +59,7 @@ const useStyles = createStyleHook(colors => ({
     minHeight: sizes.control + 2 * spacing.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
