@@ -7,13 +7,17 @@ export const STATUS_TONES = {
   rejected: 'error',
 };
 
-/** Returns the newest submission of `kind`, for `targetId` if given, unless it was approved. */
-export function findOpenSubmission(submissions, kind, targetId) {
-  const submission = submissions?.find(
-    item => item.kind === kind && (!targetId || item.targetId === targetId),
-  );
+/** Returns the newest submission that matches, unless it was approved. */
+function findNewestOpen(submissions, isMatch) {
+  const submission = submissions?.find(isMatch);
   return submission?.status === 'approved' ? undefined : submission;
 }
+
+export const findOpenSubmission = (submissions, kind, targetId) =>
+  findNewestOpen(submissions, item => item.kind === kind && item.targetId === targetId);
+
+export const findOpenApplication = submissions =>
+  findNewestOpen(submissions, item => item.kind === 'application');
 
 /** Whether `publishedRecord` changed after `submission` was written. */
 export const isOutdated = (submission, publishedRecord) =>

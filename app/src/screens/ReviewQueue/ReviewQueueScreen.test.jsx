@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import {
   expectText,
   fillField,
@@ -54,4 +55,12 @@ test('a moderator adds a championship', async () => {
   expect(await seeder.listItems(null, '/championships')).toMatchObject([
     { name: 'Amber Cup', season: 2030 },
   ]);
+});
+
+test('Add organizer starts empty while another organizer is pending', async () => {
+  await seeder.callApi(seeder.moderator, 'POST /organizers', { name: 'Zemgale Riders' });
+  await launchApp();
+  await openSetting('Review Queue');
+  await pressButton('Add organizer');
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
 });

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { InfoRow } from '../../components/InfoRow.jsx';
 import { Section } from '../../components/layout/Section.jsx';
 import { StatusBadge } from '../../components/submissions/StatusBadge.jsx';
-import { findOpenSubmission } from '../../components/submissions/submissionRules.js';
+import { findOpenApplication } from '../../components/submissions/submissionRules.js';
 
 export function ContributionSettings({ user, submissions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  const application = findOpenSubmission(submissions, 'application');
+  const application = findOpenApplication(submissions);
   const applicationHint = t(
     canContribute(user) ? 'application.contributorHint' : 'application.riderHint',
   );
