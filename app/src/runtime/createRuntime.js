@@ -6,7 +6,11 @@ import { selectIsOffline } from '../data/slices/connection.js';
 import { createI18n } from '../i18n/createI18n.js';
 import { handlePushMessages } from '../services/push.js';
 import { expireSession } from '../services/session.js';
-import { refetchQueries, synchronizeState } from '../services/synchronization.js';
+import {
+  refetchQueries,
+  restoreConnection,
+  synchronizeState,
+} from '../services/synchronization.js';
 import { createTaskQueue } from './createTaskQueue.js';
 import { startEffects } from './startEffects.js';
 
@@ -38,10 +42,11 @@ export function createRuntime(platform) {
     await flushEffects();
   }
 
-  function handleTick() {
+  async function handleTick() {
     if (!lifecycle.isActive()) return;
     store.dispatch(updateClock());
-    if (selectIsOffline(store.getState())) synchronize();
+    if (!selectIsOffline(store.getState())) return;
+    if (await store.dispatch(restoreConnection())) synchronize();
   }
 
   function handleForeground() {

@@ -14,24 +14,31 @@ const synchronizeAccount = () => async dispatch => {
   await dispatch(synchronizePush());
 };
 
-/** Brings the store up to date with the device and, if it is reachable, the server. */
-export const synchronizeState =
-  () =>
-  async (dispatch, getState, { platform, httpClient }) => {
-    dispatch(updateClock());
-    dispatch(permissionRead(await platform.notifications.getPermission()));
+/** Refetches the queries of the mounted screens. */
+export const refetchQueries = () => baseApi.util.invalidateTags(ALL_TAGS);
 
-    if (selectIsOffline(getState())) {
-      const isHealthy = await httpClient.get('/health').then(
-        () => true,
-        () => false,
-      );
-      if (!isHealthy) return;
+/** Ends the offline state if the server is healthy. Resolves to whether it is. */
+export const restoreConnection =
+  () =>
+  async (dispatch, getState, { httpClient }) => {
+    const isHealthy = await httpClient.get('/health').then(
+      () => true,
+      () => false,
+    );
+    if (isHealthy) {
       dispatch(connectionRestored());
       dispatch(refetchQueries());
     }
-    await Promise.all([dispatch(synchronizeAccount()), dispatch(refreshAttendance())]);
+    return isHealthy;
   };
 
-/** Refetches the queries of the mounted screens. */
-export const refetchQueries = () => baseApi.util.invalidateTags(ALL_TAGS);
+/** Brings the store up to date with the device and, if it is reachable, the server. */
+export const synchronizeState =
+  () =>
+  async (dispatch, getState, { platform }) => {
+    dispatch(updateClock());
+    dispatch(permissionRead(await platform.notifications.getPermission()));
+
+    if (selectIsOffline(getState()) && !(await dispatch(restoreConnection()))) return;
+    await Promise.all([dispatch(synchronizeAccount()), dispatch(refreshAttendance())]);
+  };
