@@ -1,5 +1,5 @@
-// RFC 5545 serialization. ical-generator is not used: its line folding takes about 250 ms for a feed
-// of 90 events, and blocks the event loop for that long.
+// RFC 5545 serialization. ical-generator is not used: it takes about 250 ms for a feed of 90 events,
+// and blocks the event loop for that long.
 
 const MAX_LINE_BYTES = 75;
 // A continuation line has 74 bytes after its leading space: 74 ASCII characters, or 18 of any kind.
