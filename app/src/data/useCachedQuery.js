@@ -32,13 +32,11 @@ export function useOwnQuery(endpoint, options) {
 }
 
 /**
- * Runs the query for one record, unless `recordId` is undefined. `data` is the newest version in
- * the cached results of `endpointNames`, so a record that was only seen in a list opens at once.
+ * Runs the query for one record. `data` is the newest version in the cached results of
+ * `endpointNames`, so a record that was only seen in a list opens at once.
  */
 export function useRecordQuery(endpoint, recordId, endpointNames) {
-  const query = useCachedQuery(endpoint, recordId ?? skipToken, {
-    refetchOnMountOrArgChange: true,
-  });
+  const query = useCachedQuery(endpoint, recordId, { refetchOnMountOrArgChange: true });
   const queryCache = useSelector(selectQueryCache);
   const data = useMemo(
     () => findNewestRecord(queryCache, endpointNames, recordId),

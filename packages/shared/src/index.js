@@ -4,6 +4,7 @@ export * from './rules/contacts.js';
 export * from './rules/dateFormats.js';
 export * from './rules/dates.js';
 export * from './rules/eventDates.js';
+export * from './rules/eventStatus.js';
 export * from './rules/initials.js';
 export * from './rules/languages.js';
 export * from './rules/lapTime.js';

@@ -7,6 +7,7 @@ import {
   getEventShareUrl,
   getLocalizedText,
   getOrganizerShareUrl,
+  isPublished,
   listContacts,
 } from '@amberlap/shared';
 import escapeHtml from 'escape-html';
@@ -72,7 +73,7 @@ export function renderEventPage(event, language, publicUrl) {
 
 export function renderOrganizerPage({ organizer, events }, language, publicUrl) {
   const t = getTranslator(language);
-  const nextEvent = events.find(event => event.status === 'published');
+  const nextEvent = events.find(isPublished);
   const contactRows = listContacts(organizer).map(({ kind, networkName, text, url }) => ({
     caption: networkName ?? t(`contact.${kind}`),
     text,

@@ -1,5 +1,10 @@
-import { EVENT_TYPES, getMonthRange, getWeekdayIndex, listDates } from '@amberlap/shared';
-import { isPublished } from './filterEvents.js';
+import {
+  EVENT_TYPES,
+  getMonthRange,
+  getWeekdayIndex,
+  isPublished,
+  listDates,
+} from '@amberlap/shared';
 
 const DAYS_PER_WEEK = 7;
 

@@ -11,5 +11,3 @@ export const filterEvents = (events, { types, countries = [] }) =>
       (types.length === 0 || types.includes(type)) &&
       (countries.length === 0 || countries.includes(getCountryGroup(track.country))),
   );
-
-export const isPublished = event => event.status === 'published';

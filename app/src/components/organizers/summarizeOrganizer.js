@@ -1,4 +1,4 @@
-import { isPublished } from '../events/filterEvents.js';
+import { isPublished } from '@amberlap/shared';
 import { countTracks, getSeason, listSeasonEvents } from '../events/seasons.js';
 
 /**

@@ -1,8 +1,7 @@
-import { canContribute, canManageOrganizer } from '@amberlap/shared';
+import { canContribute, canManageOrganizer, isPublished } from '@amberlap/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { isPublished } from '../../components/events/filterEvents.js';
 import { InfoRow } from '../../components/InfoRow.jsx';
 import { Section } from '../../components/layout/Section.jsx';
 import { findOpenSubmission } from '../../components/submissions/submissionRules.js';

@@ -1,10 +1,9 @@
-import { getLocalizedText } from '@amberlap/shared';
+import { getLocalizedText, isPublished } from '@amberlap/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.jsx';
-import { isPublished } from '../../components/events/filterEvents.js';
 import { InfoRow } from '../../components/InfoRow.jsx';
 import { Section } from '../../components/layout/Section.jsx';
 import { LinkRow } from '../../components/LinkRow.jsx';

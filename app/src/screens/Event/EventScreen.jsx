@@ -1,8 +1,7 @@
-import { formatDateRange, getEventShareUrl, getLocalizedText } from '@amberlap/shared';
+import { formatDateRange, getEventShareUrl, getLocalizedText, isPublished } from '@amberlap/shared';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { RoundButton } from '../../components/controls/RoundButton.jsx';
-import { isPublished } from '../../components/events/filterEvents.js';
 import { QueryScreen } from '../../components/layout/QueryScreen.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { ScreenList } from '../../components/layout/ScreenList.jsx';

@@ -1,7 +1,6 @@
-import { addDays, formatDateRange, getLocalizedText } from '@amberlap/shared';
+import { addDays, formatDateRange, getLocalizedText, isPublished } from '@amberlap/shared';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { isPublished } from '../../components/events/filterEvents.js';
 import { SelectField } from '../../components/forms/SelectField.jsx';
 import { QueryState } from '../../components/layout/QueryState.jsx';
 import { Notice } from '../../components/Notice.jsx';

@@ -1,9 +1,8 @@
-import { formatLapTime } from '@amberlap/shared';
+import { formatLapTime, isPublished } from '@amberlap/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../../components/controls/RoundButton.jsx';
 import { EventRow } from '../../components/events/EventRow.jsx';
-import { isPublished } from '../../components/events/filterEvents.js';
 import { tracksApi } from '../../data/api/tracksApi.js';
 import { useOwnQuery } from '../../data/useCachedQuery.js';
 

@@ -1,10 +1,10 @@
+import { isPublished } from '@amberlap/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { RoundButton } from '../../components/controls/RoundButton.jsx';
 import { SegmentedControl } from '../../components/controls/SegmentedControl.jsx';
-import { isPublished } from '../../components/events/filterEvents.js';
 import { MonthSection } from '../../components/events/MonthSection.jsx';
 import { EmptyState } from '../../components/layout/EmptyState.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';

@@ -1,4 +1,4 @@
-import { isPublished } from '../../components/events/filterEvents.js';
+import { isPublished } from '@amberlap/shared';
 import { groupEventsByMonth } from '../../components/events/groupEventsByMonth.js';
 import { listSeasonEvents, listSeasons } from '../../components/events/seasons.js';
 import { findOverlappingIds } from './findOverlappingIds.js';

@@ -1,4 +1,4 @@
-import { isPublished } from '../../components/events/filterEvents.js';
+import { isPublished } from '@amberlap/shared';
 
 /** Returns the ids of the events whose times overlap another's. Cancelled events overlap nothing. */
 export function findOverlappingIds(events) {

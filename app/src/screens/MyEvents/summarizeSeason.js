@@ -1,5 +1,4 @@
-import { listDates } from '@amberlap/shared';
-import { isPublished } from '../../components/events/filterEvents.js';
+import { isPublished, listDates } from '@amberlap/shared';
 import { countTracks } from '../../components/events/seasons.js';
 
 /** Counts events, distinct days and distinct tracks, without cancelled events. */

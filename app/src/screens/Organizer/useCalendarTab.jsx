@@ -1,9 +1,9 @@
-import { formatDate, getMonth } from '@amberlap/shared';
+import { formatDate, getMonth, isPublished } from '@amberlap/shared';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { findSelectedDay, listCalendarDays } from '../../components/events/calendarDays.js';
-import { filterEvents, isPublished } from '../../components/events/filterEvents.js';
+import { filterEvents } from '../../components/events/filterEvents.js';
 import { MonthGrid } from '../../components/events/MonthGrid.jsx';
 import { TypeChips } from '../../components/events/TypeChips.jsx';
 import { EmptyState } from '../../components/layout/EmptyState.jsx';

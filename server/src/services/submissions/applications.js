@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { organizerInputSchema } from '@amberlap/shared';
-import { createFieldError } from '../../ApiError.js';
 import { findOrganizer, insertMembership, upsertOrganizer } from '../../repositories/organizers.js';
 import { findProposedOrganizerId } from '../../repositories/submissions.js';
 import { promoteToContributor } from '../../repositories/users.js';
 import { createSubmission } from './lifecycle.js';
+import { assertOrganizerExists } from './organizers.js';
 
 async function resolveTargetId(pool, user, { kind, organizerId }) {
   if (kind !== 'organizer') return user.id;
   if (organizerId === null) return (await findProposedOrganizerId(pool, user.id)) ?? randomUUID();
-  if (await findOrganizer(pool, organizerId)) return organizerId;
-  throw createFieldError('organizerId', 'notFound', `organizer ${organizerId} does not exist`);
+  await assertOrganizerExists(pool, organizerId);
+  return organizerId;
 }
 
 export async function submitApplication(dependencies, { user, input }) {

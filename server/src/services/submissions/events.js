@@ -4,12 +4,11 @@ import { createFieldError, requireRecord } from '../../ApiError.js';
 import { countChampionships } from '../../repositories/championships.js';
 import { findEvent, findEventSubmitterId } from '../../repositories/eventReads.js';
 import { insertEvent, updateEvent } from '../../repositories/eventWrites.js';
-import { findOrganizer } from '../../repositories/organizers.js';
 import { findOpenSubmissionId } from '../../repositories/submissions.js';
 import { findTrack } from '../../repositories/tracks.js';
 import { announceEventChange, announceNewEvent } from '../announcements.js';
 import { createSubmission } from './lifecycle.js';
-import { assertMember } from './organizers.js';
+import { assertMember, assertOrganizerExists } from './organizers.js';
 import { assertCurrentRevision, resolveBaseRevision } from './revisions.js';
 
 /** Checks the rules that depend on stored records. */
@@ -17,9 +16,7 @@ async function assertPublishable(pool, event) {
   const { trackId, organizerId, championshipIds } = event;
   const track = await findTrack(pool, trackId);
   if (!track) throw createFieldError('trackId', 'notFound', `track ${trackId} does not exist`);
-  if (!(await findOrganizer(pool, organizerId))) {
-    throw createFieldError('organizerId', 'notFound', `organizer ${organizerId} does not exist`);
-  }
+  await assertOrganizerExists(pool, organizerId);
   if ((await countChampionships(pool, championshipIds)) !== championshipIds.length) {
     throw createFieldError('championshipIds', 'notFound', 'championshipIds has an unknown id');
   }

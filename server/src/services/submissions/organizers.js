@@ -17,6 +17,12 @@ export function assertMember(user, organizerId) {
   }
 }
 
+export async function assertOrganizerExists(pool, organizerId) {
+  if (!(await findOrganizer(pool, organizerId))) {
+    throw createFieldError('organizerId', 'notFound', `organizer ${organizerId} does not exist`);
+  }
+}
+
 async function assertLogoAvailable(pool, { authorId, targetId }, logoPath) {
   const upload = await findUpload(pool, logoPath);
   const isAvailable =

@@ -1,0 +1,2 @@
+/** A public event is either published or cancelled. */
+export const isPublished = event => event.status === 'published';
