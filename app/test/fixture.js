@@ -36,10 +36,10 @@ beforeEach(async () => {
   platform = createTestPlatform(network.url);
 });
 
-afterEach(() => {
+afterEach(async () => {
   const loggedErrors = console.error.mock.calls;
   terminateApp();
-  network.stop();
+  await network.stop();
   console.error.mockRestore();
   Date.now.mockRestore?.();
   expect(loggedErrors).toEqual([]);

@@ -1,23 +1,31 @@
 import { once } from 'node:events';
 import { createServer, request as sendRequest } from 'node:http';
+import { buffer } from 'node:stream/consumers';
 
 /** Starts a proxy that stands for the phone's network, between the app and `serverUrl`. */
 export async function startNetwork(serverUrl) {
   // Each request as "METHOD /path".
   const requests = [];
+  const upstreamResponses = [];
   let rules = [];
 
-  function forwardRequest(request, response, responseGate) {
+  async function requestUpstream(request) {
     const { method, headers, url } = request;
-    const upstreamRequest = sendRequest(
-      serverUrl + url,
-      { method, headers, agent: false },
-      async upstream => {
-        await responseGate;
-        upstream.pipe(response.writeHead(upstream.statusCode, upstream.headers));
-      },
-    );
-    request.pipe(upstreamRequest).on('error', () => response.destroy());
+    const body = await buffer(request);
+    const upstreamRequest = sendRequest(serverUrl + url, { method, headers, agent: false });
+    const [upstream] = await once(upstreamRequest.end(body), 'response');
+    return upstream;
+  }
+
+  async function forwardRequest(request, response, responseGate) {
+    const upstreamResponse = requestUpstream(request);
+    upstreamResponses.push(upstreamResponse);
+    try {
+      const [upstream] = await Promise.all([upstreamResponse, responseGate]);
+      upstream.pipe(response.writeHead(upstream.statusCode, upstream.headers));
+    } catch {
+      response.destroy();
+    }
   }
 
   const proxy = createServer((request, response) => {
@@ -35,7 +43,12 @@ export async function startNetwork(serverUrl) {
     requests,
     disconnect: (pattern = /./) => addRule(pattern, (request, response) => response.destroy()),
     restore: () => (rules = []),
-    stop: () => proxy.close().closeAllConnections(),
+
+    /** Resolves when the server has answered every forwarded request, so none outlives its test. */
+    stop() {
+      proxy.close().closeAllConnections();
+      return Promise.allSettled(upstreamResponses);
+    },
 
     replaceResponses(pattern, { status, contentType = 'application/json', body = '{}' }) {
       addRule(pattern, (request, response) =>

@@ -25,7 +25,10 @@ const TABLES = [
   'tracks',
 ];
 
-/** Starts the dev server on a new database. `reset()` restores the data to its initial state. */
+/**
+ * Starts the dev server on a new database. `reset()` restores the data to its initial state; a
+ * write request that is still running at that time can make it fail.
+ */
 export async function startTestServer(environment) {
   const database = await createTemporaryDatabase();
   const uploadDirectory = await mkdtemp(join(tmpdir(), 'amberlap-uploads-'));
