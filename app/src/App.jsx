@@ -16,6 +16,8 @@ import { darkThemes, lightThemes } from './theme/libraryThemes.js';
 export function App({ runtime }) {
   const isDark = useColorScheme() === 'dark';
   const [isReady, setIsReady] = useState(false);
+  // The launch link may have caused the rendering error, so a retry starts at Home.
+  const [shouldOpenInitialUrl, setShouldOpenInitialUrl] = useState(true);
 
   useEffect(() => {
     runtime.ready.then(() => setIsReady(true));
@@ -38,9 +40,12 @@ export function App({ runtime }) {
             <SafeAreaProvider>
               <PaperProvider theme={themes.paper}>
                 <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-                <ErrorBoundary>
+                <ErrorBoundary onError={() => setShouldOpenInitialUrl(false)}>
                   <ConfirmProvider>
-                    <RootNavigator theme={themes.navigation} />
+                    <RootNavigator
+                      theme={themes.navigation}
+                      shouldOpenInitialUrl={shouldOpenInitialUrl}
+                    />
                     <ToastHost />
                   </ConfirmProvider>
                 </ErrorBoundary>

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { expectText, listCalls, pressButton } from '../test/actions.js';
-import { launchApp, network, platform, seeder } from '../test/fixture.js';
+import { expectText, listCalls, PNG_FILE, pressButton } from '../test/actions.js';
+import { launchApp, network, platform, seeder, synchronizeApp } from '../test/fixture.js';
 
 describe('deep links', () => {
   test('open an event from a cold start, with Home beneath it', async () => {
@@ -33,6 +33,23 @@ test('hides the launch screen before any response arrives', async () => {
   network.holdResponses(/./);
   await launchApp();
   await waitFor(() => expect(listCalls('splashScreen')).toEqual(['hide']));
+});
+
+test('the retry does not reopen a launch link whose screen failed to render', async () => {
+  const event = await seeder.publishEvent();
+  await seeder.publishMedia({ eventId: event.id, kind: 'photo', file: PNG_FILE });
+  console.error.mockImplementation(() => {});
+  platform.Image = () => {
+    throw new Error('Image failed to render');
+  };
+  await launchApp({ link: `events/${event.id}` });
+  await expectText('Something went wrong');
+  console.error.mockClear();
+
+  await pressButton('Try again');
+  await synchronizeApp();
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
 test('a rendering error shows a retry that restores the app', async () => {

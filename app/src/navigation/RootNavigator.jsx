@@ -26,10 +26,10 @@ import { useExternalNavigation } from './useExternalNavigation.js';
 
 const Stack = createNativeStackNavigator();
 
-export function RootNavigator({ theme }) {
+export function RootNavigator({ theme, shouldOpenInitialUrl }) {
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
-  useExternalNavigation(navigationRef, isReady);
+  useExternalNavigation(navigationRef, { isReady, shouldOpenInitialUrl });
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>

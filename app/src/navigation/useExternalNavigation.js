@@ -4,7 +4,7 @@ import { usePlatform } from '../runtime/RuntimeContext.js';
 import { parseDeepLink } from './parseDeepLink.js';
 
 /** Opens links and pressed notifications above the current screen, which is Home at a cold start. */
-export function useExternalNavigation(navigationRef, isReady) {
+export function useExternalNavigation(navigationRef, { isReady, shouldOpenInitialUrl }) {
   const { links, notifications } = usePlatform();
 
   useEffect(() => {
@@ -17,7 +17,7 @@ export function useExternalNavigation(navigationRef, isReady) {
       if (route) pushRoute(route.name, route.params);
     }
 
-    links.getInitialUrl().then(openUrl);
+    if (shouldOpenInitialUrl) links.getInitialUrl().then(openUrl);
     const unsubscribeLinks = links.onUrl(openUrl);
     const unsubscribePresses = notifications.onPress(
       eventId => eventId && pushRoute('Event', { eventId }),
@@ -26,5 +26,5 @@ export function useExternalNavigation(navigationRef, isReady) {
       unsubscribeLinks();
       unsubscribePresses();
     };
-  }, [isReady, links, notifications, navigationRef]);
+  }, [isReady, shouldOpenInitialUrl, links, notifications, navigationRef]);
 }
