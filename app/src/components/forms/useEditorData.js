@@ -1,19 +1,19 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
 /**
- * Returns the data that an editor starts from, or undefined while it loads. It is refetched first,
- * because an edit of an outdated revision cannot be approved, and then kept, so that neither a later
- * response nor an expired session discards the user's input.
+ * Returns the latest data of `query`, or undefined while nothing is cached. It refetches on mount,
+ * because an edit of an outdated revision cannot be approved. The data outlives an expired session,
+ * so that the form keeps its input.
  */
 export function useEditorData(query) {
-  const [isRefetched, setIsRefetched] = useState(false);
-  const [data, setData] = useState(undefined);
+  const [data, setData] = useState(query.data);
 
   const refetch = useEffectEvent(() => query.refetch());
   useEffect(() => {
-    refetch().then(() => setIsRefetched(true));
+    refetch();
   }, []);
 
-  if (!data && isRefetched && !query.isFetching && query.data) setData(query.data);
+  if (query.data && !shallowEqual(query.data, data)) setData(query.data);
   return data;
 }

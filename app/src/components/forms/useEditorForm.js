@@ -9,9 +9,12 @@ import { selectIsOffline } from '../../data/slices/connection.js';
 import { showToast } from '../../data/slices/toast.js';
 import { useConfirmation } from '../ConfirmProvider.jsx';
 
-/** Form state for a FormScreen: validation, one submit at a time, and a prompt before discarding. */
+/**
+ * Form state for a FormScreen: validation, one submit at a time, and a prompt before discarding.
+ * Each field follows `sourceValues` until the user changes it.
+ */
 export function useEditorForm(
-  defaultValues,
+  sourceValues,
   { shouldConfirmDiscard = true, failureKey, toFieldName = fieldPath => fieldPath } = {},
 ) {
   const { t } = useTranslation();
@@ -19,13 +22,19 @@ export function useEditorForm(
   const dispatch = useDispatch();
   const confirmAction = useConfirmation();
   const isOffline = useSelector(selectIsOffline);
-  const methods = useForm({ defaultValues });
+  const methods = useForm({
+    values: sourceValues,
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [errorKey, setErrorKey] = useState(null);
   // A ref, because a second tap or the navigation after a save can precede the next render.
   const phaseRef = useRef('editing');
 
-  usePreventRemove(shouldConfirmDiscard && methods.formState.isDirty, async ({ data }) => {
+  // keepDirtyValues requires a subscription to dirtyFields, which this read creates.
+  const hasChanges = Object.keys(methods.formState.dirtyFields).length > 0;
+
+  usePreventRemove(shouldConfirmDiscard && hasChanges, async ({ data }) => {
     const prompt = {
       title: t('form.discardTitle'),
       message: t('form.discardMessage'),

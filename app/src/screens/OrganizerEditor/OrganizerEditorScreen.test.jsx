@@ -9,7 +9,7 @@ import {
   setPickedImage,
   submitForReview,
 } from '../../../test/actions.js';
-import { launchApp, platform, seeder } from '../../../test/fixture.js';
+import { launchApp, network, platform, seeder, synchronizeApp } from '../../../test/fixture.js';
 
 let organizer;
 let member;
@@ -94,6 +94,57 @@ test('starts from the published page when the open edit is outdated', async () =
   await seeder.editOrganizer(organizer, { name: 'Newer' });
   await openEditor();
   expect(await submitPage()).toMatchObject({ name: 'Newer', baseRevision: 1 });
+});
+
+describe('with an outdated cache and a slow network', () => {
+  let releaseResponses;
+
+  async function receiveNewerPage() {
+    releaseResponses();
+    await screen.findByDisplayValue('newer@club.example');
+  }
+
+  beforeEach(async () => {
+    await openEditor();
+    await synchronizeApp();
+    await seeder.editOrganizer(organizer, { email: 'newer@club.example' });
+    releaseResponses = network.holdResponses(/^GET/);
+    await openEditor();
+  });
+
+  test('opens with the cached page', () => {
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('');
+  });
+
+  test('submits the newer revision together with what was typed before it arrived', async () => {
+    await fillField('Name', 'Renamed');
+    await receiveNewerPage();
+    expect(await submitPage()).toMatchObject({
+      name: 'Renamed',
+      email: 'newer@club.example',
+      baseRevision: 1,
+    });
+  });
+
+  test('keeps text typed in a language that is no longer selected', async () => {
+    await fillField('Description (English)', 'Track days');
+    await pressRole('radio', 'Description: Lietuvių');
+    await receiveNewerPage();
+    expect((await submitPage()).description).toEqual({ en: 'Track days' });
+  });
+
+  test('keeps a removed link removed', async () => {
+    await pressButton('Remove link 1');
+    await receiveNewerPage();
+    expect((await submitPage()).socials).toEqual([]);
+  });
+
+  test('still asks before discarding what was typed', async () => {
+    await fillField('Name', 'Renamed');
+    await receiveNewerPage();
+    await pressButton('Back');
+    await expectText('Discard your changes?');
+  });
 });
 
 describe('logo', () => {
