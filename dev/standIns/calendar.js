@@ -21,6 +21,12 @@ export function createFakeCalendar(logCall) {
     getPermission: permission.get,
     requestPermission: permission.request,
 
+    findEntryId: async ({ start, end, notes }) =>
+      [...entries.keys()].find(entryId => {
+        const entry = entries.get(entryId);
+        return entry.start >= start && entry.end <= end && entry.notes === notes;
+      }),
+
     async createEntry(entry) {
       if (!calendar.isWritable) return null;
       createdCount += 1;

@@ -46,6 +46,16 @@ export const calendar = {
     return status;
   },
 
+  async findEntryId(entry) {
+    const writableCalendar = await findWritableCalendar();
+    if (!writableCalendar) {
+      return undefined;
+    }
+    const { startDate, endDate } = buildEventDetails(entry);
+    const events = await Calendar.getEventsAsync([writableCalendar.id], startDate, endDate);
+    return events.find(({ notes }) => notes === entry.notes)?.id;
+  },
+
   async createEntry(entry) {
     const writableCalendar = await findWritableCalendar();
     if (!writableCalendar) {

@@ -10,6 +10,7 @@ jest.mock('expo-calendar/legacy', () => ({
   getDefaultCalendarAsync: jest.fn(),
   createEventAsync: jest.fn(),
   getEventAsync: jest.fn(),
+  getEventsAsync: jest.fn(),
   updateEventAsync: jest.fn(),
 }));
 
@@ -86,6 +87,23 @@ describe.each([
     Calendar.getCalendarsAsync.mockResolvedValue([READ_ONLY_CALENDAR]);
 
     expect(await calendar.createEntry(ENTRY)).toBeNull();
+  });
+
+  it('finds the entry with the same notes between its start and end', async () => {
+    Calendar.getEventsAsync.mockResolvedValue([{ id: '16' }, { id: '17', notes: ENTRY.notes }]);
+
+    expect(await calendar.findEntryId(ENTRY)).toBe('17');
+    expect(Calendar.getEventsAsync).toHaveBeenCalledWith(
+      [expect.any(String)],
+      EXPECTED_DETAILS.startDate,
+      EXPECTED_DETAILS.endDate,
+    );
+  });
+
+  it("does not match the user's own entry that quotes the link", async () => {
+    Calendar.getEventsAsync.mockResolvedValue([{ id: '16', notes: `Hotel for ${ENTRY.notes}` }]);
+
+    expect(await calendar.findEntryId(ENTRY)).toBeUndefined();
   });
 
   it('sends every field in an update', async () => {

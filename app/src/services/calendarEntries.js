@@ -21,11 +21,14 @@ function buildEntry(event, { platform, i18n: { t, language } }) {
 
 /** Resolves to false if the event has no entry, or the user deleted it. */
 const updateEntry = event => async (dispatch, getState, dependencies) => {
-  const entryId = selectCalendarEntries(getState())[event.id]?.entryId;
+  const { calendar } = dependencies.platform;
+  const entry = buildEntry(event, dependencies);
+  // Sign-out and reinstalling erase the stored ids, but not the entries.
+  const entryId =
+    selectCalendarEntries(getState())[event.id]?.entryId ?? (await calendar.findEntryId(entry));
   if (!entryId) return false;
 
-  const { calendar } = dependencies.platform;
-  const isUpdated = await calendar.updateEntry(entryId, buildEntry(event, dependencies));
+  const isUpdated = await calendar.updateEntry(entryId, entry);
   dispatch(isUpdated ? entrySaved({ event, entryId }) : entryDeleted(event.id));
   return isUpdated;
 };

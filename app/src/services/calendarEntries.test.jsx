@@ -4,6 +4,7 @@ import {
   expectReminderCount,
   expectText,
   listCalls,
+  openSetting,
   openTab,
   pressButton,
   pressRole,
@@ -51,6 +52,22 @@ test('adding again after a restart updates the same entry', async () => {
   await expectText('Renamed');
   await pressButton('Add to calendar');
   await waitFor(() => expect(listEntries()).toMatchObject([{ title: 'Renamed' }]));
+});
+
+test('adding again after sign-out updates the same entry', async () => {
+  const event = await addAttendedEvent();
+  await pressButton('Back');
+  await openSetting('Sign out');
+  await expectText('Sign in');
+  await synchronizeApp();
+  await addEvent({ event });
+  expect(listEntries()).toHaveLength(1);
+});
+
+test('two events at the same time get an entry each', async () => {
+  await addEvent({ event: await seeder.publishEvent() });
+  await addEvent({ event: await seeder.publishEvent() });
+  expect(listEntries()).toHaveLength(2);
 });
 
 test('a double tap creates one entry', async () => {
