@@ -19,9 +19,9 @@ export function registerMediaRoutes(app, dependencies) {
     createRateLimiter(),
     requireContributor,
     parseMultipart,
-    async ({ user, body, file }, response) => {
-      const input = parseInput(mediaInputSchema, body);
-      const { id, payload } = await submitMedia(dependencies, { user, input, file: file?.buffer });
+    async ({ user, body, file: filePart }, response) => {
+      const { file, ...input } = parseInput(mediaInputSchema, { ...body, file: filePart?.buffer });
+      const { id, payload } = await submitMedia(dependencies, { user, input, file });
       response.status(201).json({ id, path: payload.path });
     },
   );

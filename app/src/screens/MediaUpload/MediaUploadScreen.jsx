@@ -14,8 +14,6 @@ import { listOptions } from '../../i18n/listOptions.js';
 import { EventSelectField, FixedEvent } from './EventFields.jsx';
 import { ImageField } from './ImageField.jsx';
 
-const ERROR_FIELDS = { photo: 'file', result: 'url', video: 'url', livestream: 'url' };
-
 // Keeps only the source that the selected kind uses; for results, an image replaces the link.
 function selectSource({ file, url, ...values }) {
   const usedFile = FILE_MEDIA_KINDS.includes(values.kind) ? file : null;
@@ -23,13 +21,7 @@ function selectSource({ file, url, ...values }) {
   return { ...values, file: usedFile?.formPart ?? null, url: isUrlUsed ? url : null };
 }
 
-const formSchema = z.preprocess(
-  selectSource,
-  mediaInputSchema.extend({ file: z.unknown() }).superRefine(({ kind, file, url }, context) => {
-    if (!file && !url)
-      context.addIssue({ code: 'custom', path: [ERROR_FIELDS[kind]], message: 'required' });
-  }),
-);
+const formSchema = z.preprocess(selectSource, mediaInputSchema);
 
 /** Params: `eventId` fixes the event; `submission` is a rejected one to correct. */
 export function MediaUploadScreen({ route }) {

@@ -1,13 +1,21 @@
 import { z } from 'zod';
-import { MEDIA_KINDS } from '../constants.js';
+import { MEDIA_KINDS, URL_MEDIA_KINDS } from '../constants.js';
 import { allowBlank, httpsUrlField, idField } from './fields.js';
 
-/** The text fields of the multipart request. `url` is null when a file is attached. */
-export const mediaInputSchema = z.object({
-  eventId: idField,
-  kind: z.enum(MEDIA_KINDS),
-  url: allowBlank(httpsUrlField),
-});
+/** The parts of the multipart request. `url` is null when `file` is attached. */
+export const mediaInputSchema = z
+  .object({
+    eventId: idField,
+    kind: z.enum(MEDIA_KINDS),
+    url: allowBlank(httpsUrlField),
+    file: z.unknown().optional(),
+  })
+  .superRefine((input, context) => {
+    const sourceField = URL_MEDIA_KINDS.includes(input.kind) && !input.file ? 'url' : 'file';
+    if (!input[sourceField]) {
+      context.addIssue({ code: 'custom', path: [sourceField], message: 'required' });
+    }
+  });
 
 /** An uploaded image has `path` and `thumbnailPath`; a link has `url`. */
 export const mediaSchema = z.object({

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { FILE_MEDIA_KINDS, URL_MEDIA_KINDS } from '@amberlap/shared';
+import { FILE_MEDIA_KINDS } from '@amberlap/shared';
 import { createFieldError, requireRecord } from '../../ApiError.js';
 import { findEvent } from '../../repositories/eventReads.js';
 import { insertMedia } from '../../repositories/media.js';
@@ -16,10 +16,6 @@ function assertValidSource({ kind, url }, file) {
     throw createFieldError('file', 'invalid', `kind ${kind} takes url, not file`);
   }
   if (file && url) throw createFieldError('url', 'invalid', 'send file or url, not both');
-  if (!file && !URL_MEDIA_KINDS.includes(kind)) {
-    throw createFieldError('file', 'required', `kind ${kind} requires file`);
-  }
-  if (!file && !url) throw createFieldError('url', 'required', `kind ${kind} requires url`);
 }
 
 async function storeImageWithThumbnail(dependencies, file, ownerId) {
