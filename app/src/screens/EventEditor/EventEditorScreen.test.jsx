@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildSchedule } from '../../../../dev/builders.js';
 import {
   completeSignIn,
@@ -136,7 +136,7 @@ describe('a published event', () => {
     await fillField('Entry price', '70');
     await submitForReview();
     await pressButton('Edit event');
-    expect(await screen.findByLabelText('Entry price')).toHaveDisplayValue('70');
+    await waitFor(() => expect(screen.getByLabelText('Entry price')).toHaveDisplayValue('70'));
   });
 
   test('is duplicated to a new date with the same local times and length', async () => {

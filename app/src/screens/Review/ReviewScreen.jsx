@@ -81,11 +81,21 @@ function ReviewForm({ item, references }) {
   );
 }
 
+/** Cached `references` can lack a newer record, whose field the moderator would then not see. */
+function hasReferencedRecords({ trackId, organizerId, championshipIds = [] }, references) {
+  const records = Object.values(references).flat();
+  const recordIds = [trackId, organizerId, ...championshipIds].filter(Boolean);
+  return recordIds.every(recordId => records.some(({ id }) => id === recordId));
+}
+
 /** The param `item` is an entry of the review queue. */
 export function ReviewScreen({ route }) {
+  const { item } = route.params;
   const query = combineQueries(useEventReferenceQueries());
   const references = useEditorData(query);
 
-  if (!references) return <QueryScreen query={query} />;
-  return <ReviewForm item={route.params.item} references={references} />;
+  if (!references || !hasReferencedRecords(item.payload, references)) {
+    return <QueryScreen query={query} />;
+  }
+  return <ReviewForm item={item} references={references} />;
 }

@@ -8,7 +8,7 @@ import {
   PNG_FILE,
   pressButton,
 } from '../../../test/actions.js';
-import { launchApp, platform, seeder } from '../../../test/fixture.js';
+import { launchApp, network, platform, seeder, synchronizeApp } from '../../../test/fixture.js';
 
 async function openReview(name) {
   await launchApp({ session: seeder.moderator });
@@ -50,6 +50,26 @@ test('an organizer edit shows both logos, the pending one with the session token
     uri: platform.apiUrl + logoPath,
     headers: { Authorization: `Bearer ${moderator.token}` },
   });
+});
+
+test('Approve is not offered while a named organizer cannot be loaded', async () => {
+  await launchApp({ session: seeder.moderator });
+  await openSetting('Contributor Hub');
+  await pressButton('New event');
+  await expectText('Save draft');
+  await synchronizeApp();
+  const applicant = await seeder.signIn();
+  await seeder.callApi(applicant, 'POST /applications', {
+    kind: 'organizer',
+    organizerId: (await seeder.publishOrganizer()).id,
+    reason: 'I run this club',
+  });
+  network.replaceResponses(/^GET \/organizers/, { status: 500 });
+
+  await openReview(applicant.user.email);
+
+  await expectText('Try again');
+  expect(screen.queryByText('Approve')).toBeNull();
 });
 
 test('a cancellation shows its reason', async () => {
