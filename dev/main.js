@@ -8,9 +8,7 @@ import { createSeeder } from './seeder.js';
 import { startDevServer } from './server.js';
 import { TEST_LOGINS } from './testLogins.js';
 
-const API_PORT = '3000';
-const METRO_PORT = '8081';
-const PREVIEW_PORT = '8082';
+const { API_PORT = '3000', METRO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
 
 async function startApi() {
   await createDevelopmentDatabase();
@@ -30,8 +28,8 @@ async function startApi() {
     console.log('Inserting demo data…');
     await insertDemoData(await createSeeder(server.apiUrl));
   }
-  // Each run starts with an empty inbox and the full hourly allowance of sign-in codes.
-  await server.pool.query('DELETE FROM sign_in_codes');
+  // Each run starts with an empty inbox and the full allowance of sign-in codes.
+  await server.pool.query('TRUNCATE sign_in_codes, sign_in_failures');
   server.mailer.messages.length = 0;
   server.mailer.onMail(({ to, subject, text }) =>
     console.log(`\nMail to ${to}: ${subject}\n${text}\n`),
@@ -41,6 +39,8 @@ async function startApi() {
 
 async function runDevelopment() {
   const server = await startApi();
+  // The bundlers inherit this variable, and inline it into the preview and into debug builds.
+  process.env.EXPO_PUBLIC_API_PORT = API_PORT;
   const bundlers = [
     spawnExpo('app', ['start', '--dev-client', '--port', METRO_PORT]),
     spawnExpo('dev', ['start', '--web', '--port', PREVIEW_PORT]),

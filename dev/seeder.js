@@ -111,8 +111,21 @@ export async function createSeeder(apiUrl, listMail = fetchDevMail) {
   const editEvent = (event, changes) =>
     publishRecord(moderator, `PUT /events/${event.id}`, { ...event, ...changes }).then(getEvent);
 
+  /** `kind` is 'cancellation', 'reinstatement' or 'removal'. */
+  const changeStatus = (event, kind, body) =>
+    publishRecord(moderator, `POST /events/${event.id}/${kind}`, body);
+
   const cancelEvent = (event, reason = 'Track repairs') =>
-    publishRecord(moderator, `POST /events/${event.id}/cancellation`, { reason }).then(getEvent);
+    changeStatus(event, 'cancellation', { reason }).then(getEvent);
+
+  const postponeEvent = (event, reason = 'Track repairs') =>
+    changeStatus(event, 'cancellation', { reason, isPostponed: true }).then(getEvent);
+
+  const reinstateEvent = (event, fields = {}) =>
+    changeStatus(event, 'reinstatement', fields).then(getEvent);
+
+  const removeEvent = (event, replacement) =>
+    changeStatus(event, 'removal', { reason: 'Entered twice', replacementId: replacement?.id });
 
   const submitMedia = (session, fields) => callApi(session, 'POST /media', buildFormData(fields));
 
@@ -136,9 +149,15 @@ export async function createSeeder(apiUrl, listMail = fetchDevMail) {
     publishEvent,
     editEvent,
     cancelEvent,
+    postponeEvent,
+    reinstateEvent,
+    removeEvent,
     submitMedia,
     publishMedia: async fields => approveSubmission(await submitMedia(moderator, fields)),
-    attendEvent: (session, event) => callApi(session, `PUT /events/${event.id}/attendance`),
+    attendEvent: (session, event, body) =>
+      callApi(session, `PUT /events/${event.id}/attendance`, body),
+    followOrganizer: (session, organizerId) =>
+      callApi(session, `PUT /organizers/${organizerId}/follow`),
     saveLapTime: (session, track, fields) =>
       callApi(session, `PUT /laptimes/${track.id}`, buildLapTimeInput(fields)),
   };

@@ -13,10 +13,12 @@ import { Panel } from './Panel.jsx';
 import { pickImage } from './pickImage.js';
 import './preview.css';
 
+const DEFAULT_API_URL = `http://127.0.0.1:${process.env.EXPO_PUBLIC_API_PORT}`;
+
 const parameters = new URLSearchParams(location.search);
 
 const platform = {
-  ...createFakePlatform(parameters.get('apiUrl') ?? 'http://127.0.0.1:3000'),
+  ...createFakePlatform(parameters.get('apiUrl') ?? DEFAULT_API_URL),
   storage: createFakeStorage(localStorage),
   device: {
     getLanguageCodes: () => navigator.languages.map(tag => tag.split('-')[0]),

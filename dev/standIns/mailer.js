@@ -4,12 +4,11 @@ import { createEmitter } from './createEmitter.js';
 export function createFakeMailer() {
   const messages = [];
   const mailEvents = createEmitter();
-  return {
-    messages,
-    onMail: mailEvents.subscribe,
-    async sendMail(message) {
-      messages.push(message);
-      await mailEvents.emit(message);
-    },
-  };
+
+  async function sendMail(message) {
+    messages.push(message);
+    await mailEvents.emit(message);
+  }
+
+  return { messages, onMail: mailEvents.subscribe, sendMail, sendQueuedMail: sendMail };
 }

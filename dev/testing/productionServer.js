@@ -1,12 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 const ROOT_URL = new URL('../..', import.meta.url);
-const { scripts } = JSON.parse(readFileSync(new URL('package.json', ROOT_URL), 'utf8'));
-const START_ARGUMENTS = scripts.start.split(' ').slice(1);
 
 export const buildServerEnvironment = variables => ({
   SMTP_URL: 'smtp://unused.invalid',
@@ -18,28 +15,35 @@ export const buildServerEnvironment = variables => ({
   ...variables,
 });
 
-/** Runs Node with `nodeArguments`. The program's first output is a JSON line with its `port`. */
-export async function spawnServer(nodeArguments, environment) {
-  const child = spawn(process.execPath, nodeArguments, { cwd: ROOT_URL, env: environment });
+/** Runs `command`, whose first output is a JSON line with the server's `port` and `pid`. */
+export async function spawnServer([command, ...commandArguments], environment) {
+  const child = spawn(command, commandArguments, {
+    cwd: ROOT_URL,
+    env: { PATH: process.env.PATH, ...environment },
+  });
   const exitCode = once(child, 'close').then(([code]) => code);
   let errorOutput = '';
   child.stderr.on('data', chunk => (errorOutput += chunk));
 
-  const port = await new Promise((resolve, reject) => {
-    child.stdout.once('data', line => resolve(JSON.parse(line).port));
+  const { port, pid } = await new Promise((resolve, reject) => {
+    child.stdout.once('data', chunk => resolve(JSON.parse(String(chunk).split('\n')[0])));
     exitCode.then(code => reject(new Error(`server exited with code ${code}: ${errorOutput}`)));
   });
   return {
     apiUrl: `http://127.0.0.1:${port}`,
-    processId: child.pid,
-    /** Resolves to the exit code. */
+    processId: pid,
+    /** Resolves to the exit code. npm cannot forward SIGKILL, so that goes to the server itself. */
     stop(signal = 'SIGTERM') {
-      child.kill(signal);
+      const isRunning = child.exitCode === null && child.signalCode === null;
+      if (isRunning) process.kill(signal === 'SIGKILL' ? pid : child.pid, signal);
       return exitCode;
     },
   };
 }
 
-/** Runs what `npm start` runs. `variables` needs DATABASE_URL. */
+/** Runs `npm start`. `variables` needs DATABASE_URL. */
 export const startProductionServer = variables =>
-  spawnServer(START_ARGUMENTS, buildServerEnvironment(variables));
+  spawnServer(
+    ['npm', 'start', '--silent', '--no-update-notifier'],
+    buildServerEnvironment(variables),
+  );

@@ -6,28 +6,52 @@ import { createTemporaryDatabase } from '../databases.js';
 import { startDevServer } from '../server.js';
 import { TEST_LOGINS } from '../testLogins.js';
 
-// In foreign-key order.
+// Each table precedes those that it refers to.
 const TABLES = [
-  'pgboss.job',
   'attendance',
   'media',
-  'push_messages',
   'events',
   'season_event_counts',
   'uploads',
   'submissions',
   'lap_times',
   'organizer_members',
+  'organizer_follows',
   'organizers',
   'championships',
-  'sign_in_codes',
+  'review_digests',
+  'sessions',
   'users',
   'tracks',
+  'push_messages',
+  'record_revisions',
+  'catalog_changes',
+  'sign_in_codes',
+  'sign_in_failures',
 ];
 
+// Triggers rebuild the counters while the rows are inserted.
+const BACKUP_TABLES = TABLES.filter(table => table !== 'season_event_counts').reverse();
+
+const buildBackupStatements = schema => `
+  DROP SCHEMA IF EXISTS ${schema} CASCADE;
+  CREATE SCHEMA ${schema};
+  ${BACKUP_TABLES.map(table => `CREATE TABLE ${schema}.${table} AS TABLE ${table};`).join('\n')}
+  UPDATE ${schema}.events SET photo_count = 0, result_count = 0;
+  UPDATE ${schema}.users SET personal_best_count = 0`;
+
+const buildRestoreStatements = schema =>
+  [
+    ...['pgboss.job', ...TABLES].map(table => `DELETE FROM ${table}`),
+    ...BACKUP_TABLES.map(
+      table => `INSERT INTO ${table} OVERRIDING SYSTEM VALUE TABLE ${schema}.${table}`,
+    ),
+  ].join(';');
+
 /**
- * Starts the dev server on a new database. `reset()` restores the data to its initial state; a
- * write request that is still running at that time can make it fail.
+ * Starts the dev server on a new database. `reset()` restores the initial data, and
+ * `restoreBackup()` that of the last `createBackup()`. A write request that is still running at
+ * that time can make them fail.
  */
 export async function startTestServer(environment) {
   const database = await createTemporaryDatabase();
@@ -43,13 +67,13 @@ export async function startTestServer(environment) {
     },
     logger: createLogger('info', { write: line => logLines.push(line) }),
   });
-  await server.pool.query('CREATE TABLE initial_tracks AS TABLE tracks');
+  await server.pool.query(buildBackupStatements('initial'));
+
+  const createBackup = () => server.pool.query(buildBackupStatements('backup'));
+  const restoreBackup = () => server.pool.query(buildRestoreStatements('backup'));
 
   async function reset() {
-    await server.pool.query(`
-      ${TABLES.map(table => `DELETE FROM ${table};`).join('\n')}
-      INSERT INTO tracks TABLE initial_tracks;
-      INSERT INTO users (email, role) VALUES ('${TEST_LOGINS.moderator}', 'moderator')`);
+    await server.pool.query(buildRestoreStatements('initial'));
     await rm(uploadDirectory, { recursive: true });
     await mkdir(uploadDirectory);
     server.mailer.messages.length = 0;
@@ -62,5 +86,5 @@ export async function startTestServer(environment) {
     await rm(uploadDirectory, { recursive: true });
   }
 
-  return { ...server, database, logLines, reset, stop };
+  return { ...server, database, logLines, reset, createBackup, restoreBackup, stop };
 }

@@ -1,12 +1,15 @@
 import { ERROR_STATUSES } from '@amberlap/shared';
 
-/** An error that is sent to the client. `code` is a key of ERROR_STATUSES. */
+/**
+ * An error that is sent to the client. `code` is a key of ERROR_STATUSES. `details`, such as
+ * `fieldErrors` and `retryAfterSeconds`, become fields of the response.
+ */
 export class ApiError extends Error {
-  constructor(code, message, { fieldErrors, cause } = {}) {
+  constructor(code, message, { cause, ...details } = {}) {
     super(message, { cause });
     this.code = code;
     this.status = ERROR_STATUSES[code];
-    this.fieldErrors = fieldErrors;
+    this.details = details;
   }
 }
 

@@ -5,6 +5,7 @@ import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandle
 import { parseIdParameter } from './middleware/parseIdParameter.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
 import { requireRevalidation } from './middleware/requireRevalidation.js';
+import { createCachedSender } from './middleware/responseCache.js';
 import { registerRoutes } from './routes/index.js';
 
 const MAX_JSON_BODY_SIZE = '256kb';
@@ -20,7 +21,7 @@ export function createApp(dependencies) {
   app.use(compression());
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
   app.param(['id', 'trackId', 'userId'], parseIdParameter);
-  registerRoutes(app, dependencies);
+  registerRoutes(app, { ...dependencies, sendCached: createCachedSender(dependencies.pool) });
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(logger));
   return app;

@@ -1,7 +1,10 @@
 import path from 'node:path';
+import parseAddresses from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 
 const FINGERPRINT_PATTERN = /^[\dA-F]{2}(:[\dA-F]{2}){31}$/;
+
+const httpsUrlSchema = z.url({ protocol: /^https$/, error: 'expected an https:// URL' });
 
 const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
@@ -16,6 +19,10 @@ const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   LOG_LEVEL: z.enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace']).default('info'),
+  OPERATOR_NAME: z.string().optional(),
+  SUPPORT_EMAIL: z.email('expected an email address').optional(),
+  APP_STORE_URL: httpsUrlSchema.optional(),
+  PLAY_STORE_URL: httpsUrlSchema.optional(),
   APPLE_APP_ID: z
     .string()
     .regex(/^\w+\.[\w.-]+$/, 'expected TEAMID.bundleId')
@@ -45,6 +52,7 @@ export const loadDatabaseUrl = environment =>
 /** Throws an error that names every missing or invalid variable, without its value. */
 export function loadConfig(environment) {
   const variables = parseEnvironment(serverEnvironmentSchema, environment);
+  const [sender] = parseAddresses(variables.MAIL_FROM);
   return {
     databaseUrl: variables.DATABASE_URL,
     smtpUrl: variables.SMTP_URL,
@@ -55,6 +63,10 @@ export function loadConfig(environment) {
     port: variables.PORT,
     host: variables.HOST,
     logLevel: variables.LOG_LEVEL,
+    operatorName: variables.OPERATOR_NAME ?? (sender.name || sender.address),
+    supportEmail: variables.SUPPORT_EMAIL ?? sender.address,
+    appStoreUrl: variables.APP_STORE_URL,
+    playStoreUrl: variables.PLAY_STORE_URL,
     appleAppId: variables.APPLE_APP_ID,
     androidPackageName: variables.ANDROID_PACKAGE_NAME,
     androidCertFingerprints: variables.ANDROID_CERT_FINGERPRINTS,

@@ -9,7 +9,8 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
 async function runServer() {
   const config = loadConfig(process.env);
   const logger = createLogger(config.logLevel);
-  const backend = await startBackend({ config, logger, mailer: createSmtpMailer(config) });
+  const mailer = createSmtpMailer(config);
+  const backend = await startBackend({ config, logger, mailer });
 
   // The listeners stay registered, because npm forwards a terminal's signal a second time.
   const shutdownSignal = new Promise(resolve => {
@@ -20,9 +21,11 @@ async function runServer() {
   logger.info({ host: config.host, port: server.address().port }, 'listening');
 
   logger.info({ signal: await shutdownSignal }, 'shutting down');
-  setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
+  // An unfinished transaction is rolled back, so an unconfirmed email is sent again after a restart.
+  setTimeout(() => process.exit(), SHUTDOWN_TIMEOUT_MS).unref();
   await once(server.close(), 'close');
   await backend.stop();
+  mailer.close();
 }
 
 runServer().catch(error => {

@@ -18,3 +18,12 @@ export function parseInput(schema, input = {}) {
   }
   return data;
 }
+
+/** Like parseInput, for the JSON body of `request`. A body of another type is not ignored. */
+export function parseBody(schema, request) {
+  const isEmpty = request.get('Content-Length') === '0';
+  if (request.is('json') === false && !isEmpty) {
+    throw new ApiError('INVALID_INPUT', 'Content-Type must be application/json');
+  }
+  return parseInput(schema, request.body);
+}

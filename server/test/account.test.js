@@ -47,6 +47,7 @@ describe('DELETE /me', () => {
     await seeder.publishEvent({}, session);
     await seeder.attendEvent(session, event);
     await seeder.saveLapTime(session, event.track);
+    await seeder.followOrganizer(session, event.organizerId);
     await seeder.callApi(session, 'PUT /me/push', { token: 'device-token' });
     const listTables = async () =>
       (
@@ -58,6 +59,7 @@ describe('DELETE /me', () => {
       expect.arrayContaining([
         'attendance',
         'lap_times',
+        'organizer_follows',
         'sessions',
         'sign_in_codes',
         'submissions',

@@ -46,6 +46,29 @@ test('applying again for a new organizer replaces the open application', async (
   ]);
 });
 
+test('applying as a rider, for a new page and for an existing page leaves the last application', async () => {
+  const { id: organizerId } = await seeder.publishOrganizer();
+  await submitApplication({ kind: 'rider' });
+  await submitApplication({ kind: 'organizer', organizerName: 'Žaibo Trasa' });
+  await submitApplication({ kind: 'organizer', organizerId });
+  expect(await seeder.listItems(seeder.moderator, '/review')).toMatchObject([
+    { targetId: organizerId },
+  ]);
+});
+
+test('an application for a sixth existing page gets 429', async () => {
+  const statuses = [];
+  for (const name of 'ABCDEF') {
+    const application = {
+      kind: 'organizer',
+      organizerId: (await seeder.publishOrganizer({ name })).id,
+      reason: 'I help',
+    };
+    statuses.push((await createClient(applicant).post('/applications').send(application)).status);
+  }
+  expect(statuses).toEqual([201, 201, 201, 201, 201, 429]);
+});
+
 test('approval does not demote a moderator', async () => {
   await seeder.approveSubmission(await submitApplication({ kind: 'rider' }, seeder.moderator));
   expect((await getUser(seeder.moderator)).role).toBe('moderator');

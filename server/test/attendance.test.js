@@ -69,6 +69,28 @@ describe('PUT and DELETE', () => {
   });
 });
 
+describe('the registered mark', () => {
+  const listAttendance = () => seeder.listItems(session, '/me/attendance');
+
+  test('can be set on an attended event', async () => {
+    await seeder.attendEvent(session, event);
+    await seeder.attendEvent(session, event, { isRegistered: true });
+    expect(await listAttendance()).toEqual([{ eventId: event.id, isRegistered: true }]);
+  });
+
+  test('is kept by a PUT that omits it', async () => {
+    await seeder.attendEvent(session, event, { isRegistered: true });
+    await seeder.attendEvent(session, event);
+    expect(await listAttendance()).toMatchObject([{ isRegistered: true }]);
+  });
+
+  test("is not set by another rider's mark", async () => {
+    await seeder.attendEvent(session, event);
+    await seeder.attendEvent(seeder.moderator, event, { isRegistered: true });
+    expect(await listAttendance()).toEqual([{ eventId: event.id, isRegistered: false }]);
+  });
+});
+
 describe('GET /users/:id/attendance', () => {
   const listAttendedEvents = () =>
     seeder.listItems(session, `/users/${session.user.id}/attendance`);
@@ -113,6 +135,11 @@ describe('row-level security', () => {
     expect(await queryAsRider(session.user.id, 'SELECT user_id FROM attendance')).toEqual([
       { user_id: session.user.id },
     ]);
+  });
+
+  test('hides the follows of other riders', async () => {
+    await seeder.followOrganizer(seeder.moderator, event.organizerId);
+    expect(await queryAsRider(session.user.id, 'SELECT FROM organizer_follows')).toEqual([]);
   });
 
   test('returns no rows without a user', async () => {

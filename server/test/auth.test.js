@@ -38,6 +38,14 @@ describe('sign-in code', () => {
     expect(body.user.id).toBe(user.id);
   });
 
+  test('gives one account to both spellings of an international domain', async () => {
+    const { user } = await seeder.signIn({ email: 'info@xn--biernieki-mrb.test' });
+    const email = 'info@biķernieki.test';
+    await guest.post('/auth/code').send({ email });
+    const { body } = await verifyCode(await seeder.readSignInCode(user.email), { email });
+    expect(body.user.id).toBe(user.id);
+  });
+
   test('accepts a code pasted with a space', async () => {
     const code = await requestCode();
     await verifyCode(`${code.slice(0, 3)} ${code.slice(3)}`).expect(200);

@@ -39,28 +39,42 @@ test('dropped database connections give 503, and the server recovers without a r
   expect([...statuses].sort()).toEqual([200, 503]);
 });
 
+/** Starts an approval that waits for `blocker`, after it has updated the submission and the event. */
+async function startBlockedApproval({ database, seeder }) {
+  const event = await publishAttendedEvent(seeder, [seeder.moderator]);
+  const cancellation = await seeder.callApi(
+    seeder.moderator,
+    `POST /events/${event.id}/cancellation`,
+    { reason: 'Rain' },
+  );
+  const blocker = new pg.Client(database.url);
+  await blocker.connect();
+  await blocker.query('BEGIN; LOCK push_messages');
+  const approval = Promise.allSettled([seeder.approveSubmission(cancellation)]);
+  const waiterQuery = `SELECT FROM pg_locks WHERE relation = 'push_messages'::regclass AND NOT granted`;
+  await expect.poll(async () => (await blocker.query(waiterQuery)).rowCount).toBe(1);
+  return { cancellation, approval, blocker };
+}
+
+test('a process that freezes during an approval does not block the approvals of another', async () => {
+  const deployment = await createDeployment();
+  const { server, seeder, startProcess } = deployment;
+  const otherServer = await startProcess();
+  const { cancellation, blocker } = await startBlockedApproval(deployment);
+  process.kill(server.processId, 'SIGSTOP');
+  await blocker.end();
+
+  await otherServer.guest
+    .post(`/review/${cancellation.id}/approve`)
+    .auth(seeder.moderator.token, { type: 'bearer' })
+    .expect(200);
+});
+
 describe('a killed server', () => {
   test('leaves no trace of an approval that was in progress', async () => {
-    const { database, server, seeder, startProcess } = await createDeployment();
-    const event = await publishAttendedEvent(seeder, [seeder.moderator]);
-    const cancellation = await seeder.callApi(
-      seeder.moderator,
-      `POST /events/${event.id}/cancellation`,
-      { reason: 'Rain' },
-    );
-
-    // The lock stops the approval after it has updated the submission and the event.
-    const blocker = new pg.Client(database.url);
-    await blocker.connect();
-    await blocker.query('BEGIN; LOCK push_messages');
-    const approval = Promise.allSettled([seeder.approveSubmission(cancellation)]);
-    const countWaiters = async () =>
-      (
-        await blocker.query(
-          `SELECT FROM pg_locks WHERE relation = 'push_messages'::regclass AND NOT granted`,
-        )
-      ).rowCount;
-    await expect.poll(countWaiters).toBe(1);
+    const deployment = await createDeployment();
+    const { server, seeder, startProcess } = deployment;
+    const { cancellation, approval, blocker } = await startBlockedApproval(deployment);
     await server.stop('SIGKILL');
     await Promise.all([approval, blocker.end()]);
 
@@ -81,7 +95,8 @@ describe('a killed server', () => {
     await Promise.all(events.map(event => seeder.cancelEvent(event)));
 
     // The process dies while it holds a job.
-    await new Promise(resolve => (smtp.onConnect = () => resolve(server.stop('SIGKILL'))));
+    await new Promise(resolve => (smtp.onConnect = resolve));
+    await server.stop('SIGKILL');
     smtp.isAvailable = true;
     await startProcess();
 
@@ -120,6 +135,15 @@ describe('two server processes on one database', () => {
     const { seeder, startProcess } = await createDeployment();
     const { guest } = await startProcess();
     await guest.get('/me').auth(seeder.moderator.token, { type: 'bearer' }).expect(200);
+  });
+
+  test('both serve a change that one of them approved', async () => {
+    const { seeder, startProcess } = await createDeployment();
+    const { guest } = await startProcess();
+    const event = await seeder.publishEvent();
+    await guest.get(`/share/events/${event.id}`).expect(200);
+    await seeder.cancelEvent(event);
+    await guest.get(`/share/events/${event.id}`).expect(200, /Cancelled: Round 1/);
   });
 
   test('share the limit on sign-in codes', async () => {

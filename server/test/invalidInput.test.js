@@ -94,6 +94,16 @@ test('returns 400 for a malformed escape sequence in the path', async () => {
   await guest.get('/events/%E0%A4%A').expect(400);
 });
 
+test('every JSON route returns 400 for a body that is sent as text/plain', async () => {
+  for (const entry of await buildRouteTable('moderator')) {
+    if (!entry.body || entry.file) continue;
+    const { status } = await sendRequest({ ...entry, body: JSON.stringify(entry.body) }).type(
+      'text',
+    );
+    expect.soft(status, entry.route).toBe(400);
+  }
+});
+
 test('returns 413 for a JSON body above 256 kB', async () => {
   const response = await guest.post('/auth/code').send({ email: 'a'.repeat(256 * 1024) });
   expect(response).toMatchObject({ status: 413, body: { code: 'TOO_LARGE' } });

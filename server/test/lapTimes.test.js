@@ -1,7 +1,7 @@
-import { trackDetailSchema } from '@amberlap/shared';
-import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { trackExtrasSchema } from '@amberlap/shared';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { buildLapTimeInput, getRelativeDate } from '../../dev/builders.js';
-import { createClient, seeder } from './support/fixture.js';
+import { createClient, expectError, requestApproval, seeder, server } from './support/fixture.js';
 
 let track;
 let riderA;
@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 async function readLeaderboard() {
-  const { leaderboard } = trackDetailSchema.parse(
+  const { leaderboard } = trackExtrasSchema.parse(
     await seeder.callApi(null, `GET /tracks/${track.id}`),
   );
   return leaderboard.map(({ rank, displayName, timeMs }) => `${rank} ${displayName} ${timeMs}`);
@@ -84,6 +84,83 @@ test.each([
   [{ bike: ' ' }, { bike: 'required' }],
 ])('returns 400 for %j', async (fields, fieldErrors) => {
   expect(await putLapTime(riderA, fields)).toMatchObject({ status: 400, body: { fieldErrors } });
+});
+
+describe('with 600 faster riders', () => {
+  beforeEach(async () => {
+    await server.pool.query(
+      `WITH riders AS (
+         INSERT INTO users (email, display_name) SELECT n || '@example.test', n FROM generate_series(1, 600) n
+         RETURNING id
+       )
+       INSERT INTO lap_times (user_id, track_id, time_ms, bike, class, set_on)
+       SELECT id, $1, 80000, 'Yamaha R6', '600cc', '2026-06-01' FROM riders`,
+      [track.id],
+    );
+  });
+
+  test('the leaderboard has the first 500', async () => {
+    expect(await readLeaderboard()).toHaveLength(500);
+  });
+
+  test('the own lap time has its rank', async () => {
+    expect(await seeder.listItems(riderA, '/me/laptimes')).toMatchObject([{ rank: 601 }]);
+  });
+});
+
+describe('a suspended user', () => {
+  const sendSuspension = (method, { user } = riderA) =>
+    createClient(seeder.moderator)[method](`/users/${user.id}/suspension`);
+
+  beforeEach(async () => {
+    await sendSuspension('put').expect(204);
+  });
+
+  test('leaves the leaderboard, and the next rider takes the rank', async () => {
+    await seeder.saveLapTime(riderB, track, { timeMs: 99_000 });
+    expect(await readLeaderboard()).toEqual(['1 B 99000']);
+  });
+
+  test('leaves the statistics', async () => {
+    expect(await seeder.callApi(null, 'GET /stats')).toMatchObject({
+      leaderboards: [],
+      topRiders: [],
+    });
+  });
+
+  test('cannot save a lap time', async () => {
+    expectError(await putLapTime(riderA), 403, { code: 'USER_SUSPENDED' });
+  });
+
+  test('cannot apply to contribute', async () => {
+    await createClient(riderA)
+      .post('/applications')
+      .send({ kind: 'rider', reason: 'I race' })
+      .expect(403);
+  });
+
+  test('cannot have an earlier submission approved', async () => {
+    const contributor = await seeder.signInContributor();
+    const submission = await seeder.submitEvent(contributor);
+    await sendSuspension('put', contributor);
+    await requestApproval(submission).expect(403);
+  });
+
+  test('is listed once after a second request', async () => {
+    await sendSuspension('put').expect(204);
+    expect(await seeder.listItems(seeder.moderator, '/suspensions')).toMatchObject([
+      { id: riderA.user.id },
+    ]);
+  });
+
+  test('has their lap time back when the suspension is lifted', async () => {
+    await sendSuspension('delete').expect(204);
+    expect(await readLeaderboard()).toEqual(['1 A 92450']);
+  });
+
+  test('cannot be a moderator', async () => {
+    await sendSuspension('put', seeder.moderator).expect(403);
+  });
 });
 
 test('requires a display name', async () => {

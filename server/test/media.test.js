@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, rm } from 'node:fs/promises';
 import { MAX_IMAGE_BYTES } from '@amberlap/shared';
 import sharp from 'sharp';
-import { beforeEach, describe, expect, test } from 'vitest';
-import { createClient, guest, listUploadedFiles, seeder } from './support/fixture.js';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { convertPhoto } from '../src/services/imageConversion.js';
+import { createClient, guest, listUploadedFiles, seeder, server } from './support/fixture.js';
 import { createImage, JPEG_FILE } from './support/images.js';
 
 let event;
@@ -92,6 +95,43 @@ test.each([
 ])('the files of %s media are deleted', async (description, discardMedia) => {
   await discardMedia(await submitPhoto());
   expect(await listUploadedFiles()).toEqual([]);
+});
+
+test("removed media is marked in its author's submissions", async () => {
+  const { targetId } = await seeder.approveSubmission(await submitPhoto());
+  await seeder.callApi(seeder.moderator, `DELETE /media/${targetId}`);
+  const [submission] = await seeder.listItems(contributor, '/me/submissions');
+  expect(submission).toMatchObject({ targetId, isRemoved: true });
+});
+
+describe('an upload that is sent again with its targetId', () => {
+  const fields = { kind: 'photo', targetId: randomUUID() };
+
+  test('replaces the first, and its files', async () => {
+    await postMedia(fields, JPEG_FILE).expect(201);
+    await postMedia(fields, JPEG_FILE).expect(201);
+    expect(await listUploadedFiles()).toHaveLength(2);
+  });
+
+  test('returns the approved submission', async () => {
+    const { body } = await postMedia(fields, JPEG_FILE);
+    await seeder.approveSubmission(body);
+    await postMedia(fields, JPEG_FILE).expect(201, body);
+  });
+});
+
+test('an upload directory that cannot be written gives 503', async () => {
+  await rm(server.config.uploadDirectory, { recursive: true });
+  onTestFinished(() => mkdir(server.config.uploadDirectory));
+  await postMedia({ kind: 'photo' }, JPEG_FILE).expect(503);
+});
+
+test('a conversion is refused while 16 others wait', async () => {
+  const results = await Promise.allSettled(
+    Array.from({ length: 20 }, async () => convertPhoto(JPEG_FILE)),
+  );
+  expect(results.slice(0, 16).filter(result => result.reason)).toEqual([]);
+  expect(results.at(-1).reason).toMatchObject({ status: 429, details: { retryAfterSeconds: 30 } });
 });
 
 const truncateFile = file => file.subarray(0, Math.floor(file.length * 0.7));

@@ -1,10 +1,11 @@
 import { describe, expect, test } from 'vitest';
+import { buildSchedule } from '../../dev/builders.js';
 import {
   buildServerEnvironment,
   startProductionServer,
 } from '../../dev/testing/productionServer.js';
 import { loadConfig } from '../src/config.js';
-import { createDeployment } from './support/deployment.js';
+import { createDeployment, createInfrastructure, queryDatabase } from './support/deployment.js';
 
 describe('configuration', () => {
   const environment = buildServerEnvironment({
@@ -44,14 +45,51 @@ test('on an empty database, a moderator signs in over SMTP and publishes an even
 });
 
 test('set-role prints its usage for an unknown role', async () => {
-  const { runSetRole } = await createDeployment();
-  await expect(runSetRole('rider@example.test', 'admin')).rejects.toMatchObject({
+  const { runScript } = await createInfrastructure();
+  await expect(runScript('setRole.js', 'rider@example.test', 'admin')).rejects.toMatchObject({
     code: 1,
     stderr: 'usage: npm run set-role -- EMAIL rider|contributor|moderator\n',
   });
 });
 
-test('SIGTERM lets a request in progress finish, then exits with code 0', async () => {
+test('delete-account ends the sessions of that account', async () => {
+  const { runScript, server, seeder } = await createDeployment();
+  const { token, user } = await seeder.signIn();
+  await runScript('deleteAccount.js', user.email);
+  await server.guest.get('/me').auth(token, { type: 'bearer' }).expect(401);
+});
+
+test('start-up fails with the cause when the rider role cannot use the schema', async () => {
+  const { database, startProcess } = await createDeployment();
+  await queryDatabase(database, 'REVOKE USAGE ON SCHEMA public FROM PUBLIC, amberlap_rider');
+  await expect(startProcess()).rejects.toThrow('cannot read as the role amberlap_rider');
+});
+
+test('a schema without public USAGE works, because a migration grants it', async () => {
+  const { database, startProcess } = await createInfrastructure();
+  await queryDatabase(database, 'REVOKE USAGE ON SCHEMA public FROM PUBLIC');
+  await (await startProcess()).guest.get('/health').expect(200);
+});
+
+// Permissions do not stop root, but nobody can create a file in /proc.
+test.runIf(process.platform === 'linux')(
+  'start-up fails for a read-only upload directory',
+  async () => {
+    const { startProcess } = await createInfrastructure();
+    await expect(startProcess({ UPLOAD_DIRECTORY: '/proc' })).rejects.toThrow(
+      'cannot write to UPLOAD_DIRECTORY',
+    );
+  },
+);
+
+test('dates are the same when the database has DateStyle=German', async () => {
+  const { database, seeder, startProcess } = await createDeployment();
+  const event = await seeder.publishEvent(buildSchedule('2099-03-04'));
+  await queryDatabase(database, `ALTER DATABASE ${database.name} SET DateStyle = German`);
+  await (await startProcess()).guest.get(`/events/${event.id}`).expect(200, event);
+});
+
+test('SIGTERM to npm lets a request in progress finish, then exits with code 0', async () => {
   const { server, smtp } = await createDeployment();
   const exitCode = new Promise(resolve => (smtp.onConnect = () => resolve(server.stop())));
   await server.guest.post('/auth/code').send({ email: 'rider@example.test' }).expect(204);

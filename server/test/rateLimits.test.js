@@ -7,13 +7,14 @@ async function startServerBehindProxy() {
   const server = await startTestServer({ TRUST_PROXY_HOPS: '1' });
   onTestFinished(() => server.stop());
 
-  /** Sends `requestCount` requests from `ipAddress` and returns how many got 429. */
+  /** Sends `requestCount` requests from `ipAddress` and returns how many got 429 with Retry-After. */
   return async function countRefusals(path, ipAddress, requestCount) {
     let refusalCount = 0;
     for (let index = 0; index < requestCount; index += 1) {
       const headers = { 'X-Forwarded-For': ipAddress };
       const response = await fetch(server.apiUrl + path, { method: 'POST', headers });
-      if ((await response.json()).code === 'RATE_LIMITED') refusalCount += 1;
+      const { code } = await response.json();
+      if (code === 'RATE_LIMITED' && response.headers.has('Retry-After')) refusalCount += 1;
     }
     return refusalCount;
   };

@@ -49,7 +49,7 @@ describe('GET /review', () => {
 
   test('omits drafts', async () => {
     await seeder.submitEvent(contributor, { isDraft: true });
-    await moderator.get('/review').expect(200, { items: [] });
+    await moderator.get('/review').expect(200, { items: [], nextCursor: null, totalCount: 0 });
   });
 });
 
@@ -131,16 +131,22 @@ test('no public response contains unapproved content', async () => {
   await moderator.post(`/events/${event.id}/cancellation`).send({ reason: marker }).expect(201);
   await moderator.put(`/organizers/${organizerId}`).send({ name: marker }).expect(200);
 
-  const paths = [
+  const listRecordPaths = (eventId, id) => [
+    `/events/${eventId}`,
+    `/share/events/${eventId}`,
+    `/organizers/${id}`,
+    `/organizers/${id}/calendar.ics`,
+    `/share/organizers/${id}`,
+  ];
+  for (const path of [
+    '/catalog',
     '/events',
     '/organizers',
-    '/stats',
-    ...[event.id, newEvent.targetId].flatMap(id => [`/events/${id}`, `/share/events/${id}`]),
-    ...[organizerId, newOrganizer.targetId].flatMap(id => [
-      `/organizers/${id}`,
-      `/organizers/${id}/calendar.ics`,
-      `/share/organizers/${id}`,
-    ]),
-  ];
-  for (const path of paths) expect((await guest.get(path)).text, path).not.toContain(marker);
+    ...listRecordPaths(event.id, organizerId),
+  ]) {
+    expect((await guest.get(path).expect(200)).text, path).not.toContain(marker);
+  }
+  for (const path of listRecordPaths(newEvent.targetId, newOrganizer.targetId)) {
+    await guest.get(path).expect(404);
+  }
 });

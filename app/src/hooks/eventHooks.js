@@ -1,4 +1,4 @@
-import { countDaysBetween, isPublished } from '@amberlap/shared';
+import { countDaysBetween, isScheduled } from '@amberlap/shared';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -10,7 +10,7 @@ import { joinDetails } from '../i18n/formatters.js';
 
 export const useEventPhase = event => useSelector(state => selectPhaseGetter(state)(event));
 
-export const useIsAttendable = event => useEventPhase(event) !== 'past' && isPublished(event);
+export const useIsAttendable = event => useEventPhase(event) !== 'past' && isScheduled(event);
 
 /** Returns "42 riders", or null if nobody attends. */
 export function useAttendeeCountText(event) {
@@ -42,7 +42,7 @@ export function useUpcomingEvents() {
   const query = useCachedQuery(eventsApi.getEvents);
   const getPhase = useSelector(selectPhaseGetter);
   const events = useMemo(
-    () => (query.data ?? []).filter(event => isPublished(event) && getPhase(event) !== 'past'),
+    () => (query.data ?? []).filter(event => isScheduled(event) && getPhase(event) !== 'past'),
     [query.data, getPhase],
   );
   return { query, events };

@@ -1,4 +1,4 @@
-import { addDays, isPublished, toInstant } from '@amberlap/shared';
+import { addDays, isScheduled, toInstant } from '@amberlap/shared';
 
 const DAYS_BEFORE = [7, 1];
 const REMINDER_TIME = '09:00';
@@ -14,7 +14,7 @@ export function computeReminders(events, { now, timeZone }) {
   };
 
   return events
-    .filter(event => isPublished(event) && Date.parse(event.start) > now)
+    .filter(event => isScheduled(event) && Date.parse(event.start) > now)
     .flatMap(event => DAYS_BEFORE.map(daysBefore => buildReminder(event, daysBefore)))
     .filter(reminder => reminder.timestamp > now)
     .sort((a, b) => a.timestamp - b.timestamp)

@@ -1,6 +1,6 @@
-import { canContribute, isModerator } from '@amberlap/shared';
 import { ApiError } from '../ApiError.js';
 import { authenticateToken } from '../services/authentication.js';
+import { assertCanContribute, assertModerator } from '../services/permissions.js';
 
 /** Returns `{ sessionId, user }` for the request's bearer token, or undefined. */
 export async function authenticateRequest(dependencies, request) {
@@ -8,12 +8,10 @@ export async function authenticateRequest(dependencies, request) {
   return token && authenticateToken(dependencies, token);
 }
 
-const createGuard = (dependencies, isPermitted) => async (request, response, next) => {
+const createGuard = (dependencies, assertPermitted) => async (request, response, next) => {
   const session = await authenticateRequest(dependencies, request);
   if (!session) throw new ApiError('UNAUTHENTICATED', 'session token is missing or expired');
-  if (!isPermitted(session.user)) {
-    throw new ApiError('FORBIDDEN', `role ${session.user.role} may not use this route`);
-  }
+  assertPermitted?.(session.user);
   request.user = session.user;
   request.sessionId = session.sessionId;
   response.set('Cache-Control', 'no-store');
@@ -22,7 +20,7 @@ const createGuard = (dependencies, isPermitted) => async (request, response, nex
 
 /** Returns middleware that checks the role and sets `request.user` and `request.sessionId`. */
 export const createGuards = dependencies => ({
-  requireUser: createGuard(dependencies, () => true),
-  requireContributor: createGuard(dependencies, canContribute),
-  requireModerator: createGuard(dependencies, isModerator),
+  requireUser: createGuard(dependencies),
+  requireContributor: createGuard(dependencies, assertCanContribute),
+  requireModerator: createGuard(dependencies, assertModerator),
 });

@@ -1,4 +1,9 @@
 import { ApiError } from '../ApiError.js';
+import { renderErrorPage } from '../templates/sitePages.js';
+import { negotiateLanguage } from './negotiateLanguage.js';
+
+// People open these URLs in a browser, so their errors are pages instead of JSON.
+const SHARE_PATH_PATTERN = /^\/share(\/|$)/i;
 
 export function rejectUnknownRoute() {
   throw new ApiError('NOT_FOUND', 'route not found');
@@ -20,7 +25,14 @@ function toApiError(error) {
 export const createErrorHandler = logger => (error, request, response, next) => {
   if (response.headersSent) return next(error);
 
-  const { status, code, message, fieldErrors, cause } = toApiError(error);
+  const { status, code, message, details, cause } = toApiError(error);
   if (status >= 500) logger.error({ error: cause, route: request.route?.path }, message);
-  response.status(status).type('json').json({ code, message, fieldErrors });
+  if (details.retryAfterSeconds) response.set('Retry-After', details.retryAfterSeconds);
+
+  response.status(status);
+  if (SHARE_PATH_PATTERN.test(request.path)) {
+    response.type('html').send(renderErrorPage(status, negotiateLanguage(request, response)));
+  } else {
+    response.type('json').json({ code, message, ...details });
+  }
 };

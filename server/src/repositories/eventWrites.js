@@ -1,88 +1,77 @@
 import { addDays, getCoveredRange, toInstant } from '@amberlap/shared';
-import { queryRows } from '../database.js';
+import { insertRow, queryColumn, queryRows, updateRow } from '../database.js';
 
-const DATE_COLUMNS = 'first_date, last_date, past_at';
-
-function listDateValues(event, timeZone) {
+function buildContentRow(event, timeZone) {
   const { firstDate, lastDate } = getCoveredRange(event, timeZone);
-  return [firstDate, lastDate, toInstant(addDays(lastDate, 1), '00:00', timeZone)];
+  return {
+    id: event.id,
+    title: event.title,
+    type: event.type,
+    track_id: event.trackId,
+    organizer_id: event.organizerId,
+    championship_ids: event.championshipIds,
+    classes: JSON.stringify(event.classes),
+    start_at: event.start,
+    end_at: event.end,
+    first_date: firstDate,
+    last_date: lastDate,
+    past_at: toInstant(addDays(lastDate, 1), '00:00', timeZone),
+    price_amount: event.priceAmount,
+    price_currency: event.priceCurrency,
+    is_minimum_price: event.isMinimumPrice ?? false,
+    info: event.info,
+    registration_urls: JSON.stringify(event.registrationUrls),
+    registration_deadline: event.registrationDeadline,
+  };
 }
 
-const CONTENT_COLUMNS = `
-  title, type, track_id, organizer_id, championship_ids, classes, start_at, end_at,
-  price_amount, price_currency, info, registration_urls, ${DATE_COLUMNS}`;
+export const insertEvent = (database, event, timeZone) =>
+  insertRow(database, 'events', {
+    ...buildContentRow(event, timeZone),
+    series_id: event.seriesId,
+    submitted_by: event.submitterId,
+  });
 
-const CONTENT_PARAMETERS = '$2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16';
+/** Writes `event` as the revision after `event.revision`. */
+export const updateEvent = (database, event, timeZone) =>
+  updateRow(database, 'events', {
+    ...buildContentRow(event, timeZone),
+    status: event.status,
+    is_postponed: event.isPostponed,
+    cancellation_reason: event.cancellationReason,
+    change_note: event.changeNote,
+    change_note_at: event.changeNoteAt,
+    previous_start_at: event.previousStart,
+    previous_end_at: event.previousEnd,
+    previous_time_zone: event.previousTimeZone,
+    previous_track_id: event.previousTrackId,
+    revision: event.revision + 1,
+    updated_at: new Date(),
+  });
 
-const listContentValues = (event, timeZone) => [
-  event.title,
-  event.type,
-  event.trackId,
-  event.organizerId,
-  event.championshipIds,
-  JSON.stringify(event.classes),
-  event.start,
-  event.end,
-  event.priceAmount,
-  event.priceCurrency,
-  event.info,
-  JSON.stringify(event.registrationUrls),
-  ...listDateValues(event, timeZone),
-];
-
-export const insertEvent = (database, { eventId, event, timeZone, submitterId }) =>
-  queryRows(
-    database,
-    `INSERT INTO events (id, ${CONTENT_COLUMNS}, submitted_by)
-     VALUES ($1, ${CONTENT_PARAMETERS}, $17)`,
-    [eventId, ...listContentValues(event, timeZone), submitterId],
-  );
-
-/** Increments `revision`, and records the previous start or track if it changes. */
-export const updateEvent = (database, { eventId, event, timeZone }) =>
-  queryRows(
-    database,
-    `UPDATE events
-     SET (${CONTENT_COLUMNS}) = (${CONTENT_PARAMETERS}),
-         previous_start_at = CASE WHEN start_at = $17 THEN previous_start_at ELSE start_at END,
-         previous_track_id = CASE WHEN track_id = $18 THEN previous_track_id ELSE track_id END,
-         revision = revision + 1, updated_at = now()
-     WHERE id = $1`,
-    [eventId, ...listContentValues(event, timeZone), event.start, event.trackId],
-  );
-
-export const updateCoveredDates = (database, event, timeZone) =>
-  queryRows(database, `UPDATE events SET (${DATE_COLUMNS}) = ($2, $3, $4) WHERE id = $1`, [
-    event.id,
-    ...listDateValues(event, timeZone),
+/** Blocks attendance writes to the events until the end of the transaction. */
+export const lockEvents = (database, eventIds) =>
+  queryRows(database, 'SELECT FROM events WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE', [
+    eventIds,
   ]);
 
-export const cancelEvent = (database, eventId, reason) =>
-  queryRows(
-    database,
-    `UPDATE events
-     SET status = 'cancelled', cancellation_reason = $2, revision = revision + 1, updated_at = now()
-     WHERE id = $1`,
-    [eventId, reason],
-  );
+/** The caller must have locked the event and deleted its media. */
+export async function deleteEvent(database, eventId) {
+  await queryRows(database, 'DELETE FROM attendance WHERE event_id = $1', [eventId]);
+  await queryRows(database, 'DELETE FROM events WHERE id = $1', [eventId]);
+}
 
-// Transactions that lock several events do so in id order, which prevents deadlocks.
-
-/** Returns `{ id, start, end }` of each event. */
-export const lockEventsOfTrack = (database, trackId) =>
-  queryRows(
+/** Returns the ids of the events that had moved from the track. */
+export const clearPreviousTrack = (database, trackId) =>
+  queryColumn(
     database,
-    `SELECT id, start_at AS start, end_at AS "end" FROM events
-     WHERE track_id = $1 ORDER BY id FOR NO KEY UPDATE`,
+    'UPDATE events SET previous_track_id = NULL WHERE previous_track_id = $1 RETURNING id',
     [trackId],
   );
 
-/** Locks the events that the user attends or submitted. */
-export const lockEventsOfUser = (database, userId) =>
+export const clearSubmitter = (database, { userId, organizerId }) =>
   queryRows(
     database,
-    `SELECT FROM events
-     WHERE submitted_by = $1 OR id = ANY(ARRAY(SELECT event_id FROM attendance WHERE user_id = $1))
-     ORDER BY id FOR NO KEY UPDATE`,
-    [userId],
+    'UPDATE events SET submitted_by = NULL WHERE submitted_by = $1 AND organizer_id = $2',
+    [userId, organizerId],
   );

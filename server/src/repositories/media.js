@@ -1,17 +1,24 @@
-import { queryRows, queryValue } from '../database.js';
+import { insertRow, queryRow, queryRows } from '../database.js';
 
-export const insertMedia = (database, mediaId, { eventId, kind, path, thumbnailPath, url }) =>
-  queryRows(
-    database,
-    `INSERT INTO media (id, event_id, kind, path, thumbnail_path, url)
-     VALUES ($1, $2, $3, $4, $5, $6)`,
-    [mediaId, eventId, kind, path, thumbnailPath, url],
-  );
+const DELETED_COLUMNS = `
+  event_id AS "eventId", array_remove(ARRAY[path, thumbnail_path], NULL) AS paths`;
 
-/** Returns the paths of the record's files, or undefined if it does not exist. */
+export const insertMedia = (database, { id, eventId, kind, path, thumbnailPath, url, caption }) =>
+  insertRow(database, 'media', {
+    id,
+    event_id: eventId,
+    kind,
+    path,
+    thumbnail_path: thumbnailPath,
+    url,
+    caption,
+  });
+
+/** Returns `{ eventId, paths }`, or undefined if the record does not exist. */
 export const deleteMedia = (database, mediaId) =>
-  queryValue(
-    database,
-    'DELETE FROM media WHERE id = $1 RETURNING array_remove(ARRAY[path, thumbnail_path], NULL)',
-    [mediaId],
-  );
+  queryRow(database, `DELETE FROM media WHERE id = $1 RETURNING ${DELETED_COLUMNS}`, [mediaId]);
+
+export const deleteMediaOfEvent = (database, eventId) =>
+  queryRows(database, `DELETE FROM media WHERE event_id = $1 RETURNING ${DELETED_COLUMNS}`, [
+    eventId,
+  ]);

@@ -1,55 +1,50 @@
-import { queryRow, queryRows, queryValue } from '../database.js';
-import { buildListQuery } from './sqlFragments.js';
+import { insertRow, queryRows, queryValue, updateRow } from '../database.js';
 
 export const ORGANIZER_SUMMARY_COLUMNS = 'org.id, org.name, org.logo_path AS "logoPath"';
 
-const ORGANIZER_QUERY = `
-  SELECT ${ORGANIZER_SUMMARY_COLUMNS}, org.country, org.description, org.phone, org.email,
-         org.website, org.socials, 'published' AS status, org.revision
-  FROM organizers org`;
-
-const LIST_QUERY = buildListQuery(`${ORGANIZER_QUERY} ORDER BY org.name, org.id`);
-
-export const listOrganizersJson = database => queryValue(database, LIST_QUERY);
-
-export const findOrganizer = (database, organizerId) =>
-  queryRow(database, `${ORGANIZER_QUERY} WHERE org.id = $1`, [organizerId]);
-
-export const listOrganizersByIds = (database, organizerIds) =>
-  queryRows(database, `${ORGANIZER_QUERY} WHERE org.id = ANY($1)`, [organizerIds]);
-
-/** Updating increments `revision`. */
-export const upsertOrganizer = (
-  database,
-  organizerId,
-  { name, country, description, phone, email, website, socials, logoPath },
-) =>
+/** Lists the organizers with `ids`, or all of them. */
+export const listOrganizers = (database, ids) =>
   queryRows(
     database,
-    `INSERT INTO organizers (id, name, country, description, phone, email, website, socials, logo_path)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
-     ON CONFLICT (id) DO UPDATE
-     SET name = $2, country = $3, description = $4, phone = $5, email = $6, website = $7,
-         socials = $8, logo_path = $9, revision = organizers.revision + 1`,
-    [
-      organizerId,
-      name,
-      country,
-      description,
-      phone,
-      email,
-      website,
-      JSON.stringify(socials),
-      logoPath,
-    ],
+    `SELECT ${ORGANIZER_SUMMARY_COLUMNS}, org.country, org.description, org.phone, org.email,
+            org.website, org.contacts, org.socials, 'published' AS status, org.revision
+     FROM organizers org WHERE $1::uuid[] IS NULL OR org.id = ANY($1) ORDER BY org.name, org.id`,
+    [ids],
   );
 
-export const insertMembership = (database, { userId, organizerId }) =>
-  queryRows(
+export const findOrganizer = async (database, id) => (await listOrganizers(database, [id]))[0];
+
+const buildRow = organizer => ({
+  id: organizer.id,
+  name: organizer.name,
+  country: organizer.country,
+  description: organizer.description,
+  phone: organizer.phone,
+  email: organizer.email,
+  website: organizer.website,
+  contacts: JSON.stringify(organizer.contacts ?? []),
+  socials: JSON.stringify(organizer.socials),
+  logo_path: organizer.logoPath,
+});
+
+export const insertOrganizer = (database, organizer) =>
+  insertRow(database, 'organizers', buildRow(organizer));
+
+/** Writes `organizer` as the revision after `organizer.revision`. */
+export const updateOrganizer = (database, organizer) =>
+  updateRow(database, 'organizers', { ...buildRow(organizer), revision: organizer.revision + 1 });
+
+/** Locks the organizer against new references. Returns undefined if it does not exist. */
+export const isOrganizerInUse = (database, id) =>
+  queryValue(
     database,
-    'INSERT INTO organizer_members (user_id, organizer_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
-    [userId, organizerId],
+    `SELECT EXISTS (SELECT FROM events WHERE organizer_id = $1) FROM organizers WHERE id = $1
+     FOR UPDATE`,
+    [id],
   );
 
-export const deleteMemberships = (database, userId) =>
-  queryRows(database, 'DELETE FROM organizer_members WHERE user_id = $1', [userId]);
+export async function deleteOrganizer(database, id) {
+  await queryRows(database, 'UPDATE uploads SET organizer_id = NULL WHERE organizer_id = $1', [id]);
+  await queryRows(database, 'DELETE FROM organizer_members WHERE organizer_id = $1', [id]);
+  await queryRows(database, 'DELETE FROM organizers WHERE id = $1', [id]);
+}

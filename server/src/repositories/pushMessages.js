@@ -1,58 +1,70 @@
-// An approval inserts one message for all devices. A session receives the messages that are newer
-// than its push registration, enabled by the user's preferences and not yet acknowledged.
+// An approval inserts one message for all devices. Approvals hold the publication lock, so the
+// order of `position` is the order of their commits.
 import { MAX_PAGE_SIZE } from '@amberlap/shared';
-import { queryRows } from '../database.js';
-import { EVENT_TABLES, LINK_COLUMNS } from './eventColumns.js';
-import { buildJsonObject } from './sqlFragments.js';
+import { insertRow, queryRows } from '../database.js';
 
 const MESSAGE_LIFETIME = `interval '7 days'`;
 
-export const insertPushMessage = (database, { eventId, kind }) =>
-  queryRows(database, 'INSERT INTO push_messages (event_id, kind) VALUES ($1, $2)', [
-    eventId,
+export const insertPushMessage = (database, { kind, eventIds, hasNote = false, removedEventId }) =>
+  insertRow(database, 'push_messages', {
     kind,
-  ]);
+    event_ids: eventIds,
+    has_note: hasNote,
+    removed_event_id: removedEventId,
+  });
 
-/** Lists `{ id, kind, event }`, oldest first, with only the newest message per event and kind. */
+// These conditions relate the message `m` about the event `e` to the user `u`. A preference, an
+// attendance or a follow admits only the messages that were published after it.
+const buildEnabledCondition = key =>
+  `m.created_at >= coalesce((u.notify_since ->> ${key})::timestamptz, '-infinity')`;
+
+const IS_PREFERRED = `(u.notify_prefs -> m.kind)::boolean AND ${buildEnabledCondition('m.kind')}`;
+
+const HAS_FULL_SCOPE = `u.notification_scope = 'all' AND ${buildEnabledCondition(`'all'`)}`;
+
+const IS_FOLLOWER = `EXISTS (
+  SELECT FROM organizer_follows f
+  WHERE f.user_id = u.id AND f.organizer_id = e.organizer_id AND f.created_at <= m.created_at)`;
+
+const IS_ATTENDEE = `EXISTS (
+  SELECT FROM attendance a
+  WHERE a.user_id = u.id AND a.event_id = e.id AND a.created_at <= m.created_at
+    AND (m.removed_event_id IS NULL OR m.removed_event_id = a.removed_event_id))`;
+
+/**
+ * Lists the session's unacknowledged messages as `{ id, kind, eventIds, hasNote }`, oldest first.
+ * An event is only in its newest media message, and in the newest of its other messages.
+ */
 export const listPendingMessages = (database, sessionId) =>
   queryRows(
     database,
     `WITH newest AS (
-       SELECT DISTINCT ON (m.event_id, m.kind) m.*
+       SELECT DISTINCT ON (e.id, m.kind = 'media') m.id, m.position, m.kind, e.id AS event_id,
+              e.start_at, bool_or(m.has_note) OVER (PARTITION BY e.id, m.kind = 'media') AS has_note
        FROM sessions s
        JOIN users u ON u.id = s.user_id
-       JOIN push_messages m
-         ON m.created_at >= s.push_registered_at AND (u.notify_prefs -> m.kind)::boolean
-       WHERE s.id = $1 AND m.created_at > now() - ${MESSAGE_LIFETIME}
-       ORDER BY m.event_id, m.kind, m.created_at DESC
+       JOIN push_messages m ON m.position > s.push_position AND m.created_at >= s.push_registered_at
+       JOIN events e ON e.id = ANY(m.event_ids)
+       WHERE s.id = $1 AND m.created_at > now() - ${MESSAGE_LIFETIME} AND ${IS_PREFERRED}
+         AND ((m.removed_event_id IS NULL AND ((${HAS_FULL_SCOPE}) OR ${IS_FOLLOWER}))
+              OR ${IS_ATTENDEE})
+       ORDER BY e.id, m.kind = 'media', m.position DESC
      )
-     SELECT m.id, m.kind, ${buildJsonObject(LINK_COLUMNS)} AS event
-     FROM ${EVENT_TABLES} JOIN newest m ON m.event_id = e.id
-     WHERE NOT EXISTS (SELECT FROM push_acknowledgements WHERE session_id = $1 AND message_id = m.id)
-     ORDER BY m.created_at LIMIT ${MAX_PAGE_SIZE}`,
+     SELECT id, kind, array_agg(event_id ORDER BY start_at) AS "eventIds",
+            bool_or(has_note) AS "hasNote"
+     FROM newest GROUP BY position, id, kind ORDER BY position LIMIT ${MAX_PAGE_SIZE}`,
     [sessionId],
   );
 
-// FOR KEY SHARE omits concurrently deleted rows, which would violate the foreign keys.
-const buildAcknowledgementQuery = condition => `
-  INSERT INTO push_acknowledgements (session_id, message_id)
-  SELECT s.id, m.id FROM sessions s JOIN users u ON u.id = s.user_id, push_messages m
-  WHERE ${condition}
-  ORDER BY s.id, m.id FOR KEY SHARE OF s, m
-  ON CONFLICT DO NOTHING`;
-
+/** Acknowledges `messageIds` and every earlier message. */
 export const acknowledgeMessages = (database, sessionId, messageIds) =>
-  queryRows(database, buildAcknowledgementQuery('s.id = $1 AND m.id = ANY($2)'), [
-    sessionId,
-    messageIds,
-  ]);
-
-/** Acknowledges, for all of the user's sessions, the messages whose preference is off. */
-export const acknowledgeDisabledMessages = (database, userId) =>
   queryRows(
     database,
-    buildAcknowledgementQuery('u.id = $1 AND NOT (u.notify_prefs -> m.kind)::boolean'),
-    [userId],
+    `UPDATE sessions
+     SET push_position =
+       greatest(push_position, (SELECT max(position) FROM push_messages WHERE id = ANY($2)))
+     WHERE id = $1`,
+    [sessionId, messageIds],
   );
 
 export const deleteExpiredMessages = database =>

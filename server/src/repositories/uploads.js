@@ -11,12 +11,14 @@ const IS_SUBMITTED = `
     WHERE (status = 'pending' OR (status = 'rejected' AND kind = 'organizer'))
       AND upload.path = ANY(upload_paths))`;
 
-export const insertUpload = (database, { path, ownerId, organizerId }) =>
-  queryRows(database, 'INSERT INTO uploads (path, owner_id, organizer_id) VALUES ($1, $2, $3)', [
-    path,
-    ownerId,
-    organizerId,
-  ]);
+// FOR KEY SHARE omits a concurrently deleted organizer, which would violate the foreign key.
+export const insertUploads = (database, paths, { ownerId, organizerId }) =>
+  queryRows(
+    database,
+    `INSERT INTO uploads (path, owner_id, organizer_id)
+     SELECT unnest($1::text[]), $2, (SELECT id FROM organizers WHERE id = $3 FOR KEY SHARE)`,
+    [paths, ownerId, organizerId],
+  );
 
 export const findUpload = (database, path) =>
   queryRow(

@@ -1,17 +1,17 @@
 import { profileInputSchema } from '@amberlap/shared';
 import { createGuards } from '../middleware/authentication.js';
-import { parseInput } from '../parseInput.js';
-import { deleteAccount, updateProfile } from '../services/accounts.js';
+import { parseBody } from '../parseInput.js';
+import { deleteAccount, getProfile, updateProfile } from '../services/accounts.js';
 
 export function registerAccountRoutes(app, dependencies) {
   const { requireUser } = createGuards(dependencies);
 
-  app.get('/me', requireUser, (request, response) => {
-    response.json(request.user);
+  app.get('/me', requireUser, async (request, response) => {
+    response.json(await getProfile(dependencies, request.user.id));
   });
 
   app.patch('/me', requireUser, async (request, response) => {
-    const changes = parseInput(profileInputSchema, request.body);
+    const changes = parseBody(profileInputSchema, request);
     response.json(await updateProfile(dependencies, request.user.id, changes));
   });
 

@@ -1,51 +1,69 @@
 import {
+  cancellationInputSchema,
   eventDraftInputSchema,
   eventInputSchema,
   eventQuerySchema,
-  reasonInputSchema,
+  reinstatementInputSchema,
+  removalInputSchema,
 } from '@amberlap/shared';
 import { z } from 'zod';
 import { requireRecord } from '../ApiError.js';
 import { createGuards } from '../middleware/authentication.js';
-import { parseInput } from '../parseInput.js';
-import { findEventJson } from '../repositories/eventReads.js';
-import { getEventPageJson } from '../services/eventPages.js';
-import { submitCancellation } from '../services/submissions/cancellations.js';
-import { submitEventEdit, submitNewEvent } from '../services/submissions/events.js';
+import { parseBody, parseInput } from '../parseInput.js';
+import { findEvent } from '../repositories/eventReads.js';
+import { getEventPage } from '../services/eventQueries.js';
+import { createSubmission } from '../services/submissions/lifecycle.js';
+import {
+  resubmitNewRecord,
+  submitEdit,
+  submitNewRecord,
+} from '../services/submissions/requests.js';
+
+const STATUS_CHANGE_SCHEMAS = {
+  cancellation: cancellationInputSchema,
+  reinstatement: reinstatementInputSchema,
+  removal: removalInputSchema,
+};
 
 const draftFlagSchema = z.object({ isDraft: z.boolean().default(false) });
 
-function parseEventBody(body) {
-  const { isDraft } = parseInput(draftFlagSchema, body);
-  return { isDraft, input: parseInput(isDraft ? eventDraftInputSchema : eventInputSchema, body) };
+function parseEventRequest(request) {
+  const { isDraft } = parseBody(draftFlagSchema, request);
+  const input = parseBody(isDraft ? eventDraftInputSchema : eventInputSchema, request);
+  return { user: request.user, input, isDraft };
 }
 
 export function registerEventRoutes(app, dependencies) {
+  const { pool } = dependencies;
   const { requireContributor } = createGuards(dependencies);
 
   app.get('/events', async (request, response) => {
-    const query = parseInput(eventQuerySchema, request.query);
-    response.type('json').send(await getEventPageJson(dependencies, query));
+    response.json(await getEventPage(dependencies, parseInput(eventQuerySchema, request.query)));
   });
 
   app.get('/events/:id', async (request, response) => {
-    const eventJson = await findEventJson(dependencies.pool, request.params.id);
-    response.type('json').send(requireRecord(eventJson, 'event'));
+    response.json(requireRecord(await findEvent(pool, request.params.id), 'event'));
   });
 
-  app.post('/events', requireContributor, async ({ user, body }, response) => {
-    const submission = await submitNewEvent(dependencies, { user, ...parseEventBody(body) });
-    response.status(201).json(submission);
+  app.post('/events', requireContributor, async (request, response) => {
+    const fields = { ...parseEventRequest(request), kind: 'event' };
+    response.status(201).json(await submitNewRecord(dependencies, fields));
   });
 
-  app.put('/events/:id', requireContributor, async ({ user, params, body }, response) => {
-    const edit = { user, eventId: params.id, ...parseEventBody(body) };
-    response.json(await submitEventEdit(dependencies, edit));
+  app.put('/events/:id', requireContributor, async (request, response) => {
+    const fields = parseEventRequest(request);
+    const event = await findEvent(pool, request.params.id);
+    const submission = event
+      ? await submitEdit(dependencies, event, { ...fields, kind: 'eventEdit' })
+      : await resubmitNewRecord(dependencies, request.params.id, { ...fields, kind: 'event' });
+    response.json(submission);
   });
 
-  app.post('/events/:id/cancellation', requireContributor, async (request, response) => {
-    const input = parseInput(reasonInputSchema, request.body);
-    const cancellation = { user: request.user, eventId: request.params.id, input };
-    response.status(201).json(await submitCancellation(dependencies, cancellation));
-  });
+  for (const [kind, schema] of Object.entries(STATUS_CHANGE_SCHEMAS)) {
+    app.post(`/events/:id/${kind}`, requireContributor, async (request, response) => {
+      const payload = parseBody(schema, request);
+      const fields = { authorId: request.user.id, kind, targetId: request.params.id, payload };
+      response.status(201).json(await createSubmission(dependencies, fields));
+    });
+  }
 }

@@ -2,6 +2,7 @@ import { registerAccountRoutes } from './account.js';
 import { registerAppLinkRoutes } from './appLinks.js';
 import { registerAttendanceRoutes } from './attendance.js';
 import { registerAuthRoutes } from './auth.js';
+import { registerCatalogRoutes } from './catalog.js';
 import { registerChampionshipRoutes } from './championships.js';
 import { registerEventRoutes } from './events.js';
 import { registerHealthRoutes } from './health.js';
@@ -11,11 +12,15 @@ import { registerOrganizerRoutes } from './organizers.js';
 import { registerPushRoutes } from './push.js';
 import { registerReviewRoutes } from './review.js';
 import { registerShareRoutes } from './share.js';
+import { registerSiteRoutes } from './site.js';
 import { registerStatisticsRoutes } from './statistics.js';
 import { registerSubmissionRoutes } from './submissions.js';
+import { registerSuspensionRoutes } from './suspensions.js';
 import { registerTrackRoutes } from './tracks.js';
 
 export function registerRoutes(app, dependencies) {
+  registerCatalogRoutes(app, dependencies);
+  registerShareRoutes(app, dependencies);
   registerEventRoutes(app, dependencies);
   registerAttendanceRoutes(app, dependencies);
   registerOrganizerRoutes(app, dependencies);
@@ -29,7 +34,8 @@ export function registerRoutes(app, dependencies) {
   registerPushRoutes(app, dependencies);
   registerSubmissionRoutes(app, dependencies);
   registerReviewRoutes(app, dependencies);
-  registerShareRoutes(app, dependencies);
+  registerSuspensionRoutes(app, dependencies);
+  registerSiteRoutes(app, dependencies);
   registerAppLinkRoutes(app, dependencies);
   registerHealthRoutes(app, dependencies);
 }

@@ -1,4 +1,6 @@
+import { z } from 'zod';
 import { createGuards } from '../middleware/authentication.js';
+import { parseBody } from '../parseInput.js';
 import { listLapTimesOfUser } from '../repositories/lapTimes.js';
 import { removeLapTime, saveLapTime } from '../services/lapTimes.js';
 
@@ -9,7 +11,10 @@ export function registerLapTimeRoutes(app, dependencies) {
     response.json({ items: await listLapTimesOfUser(dependencies.pool, user.id) });
   });
 
-  app.put('/laptimes/:trackId', requireUser, async ({ user, params, body }, response) => {
+  app.put('/laptimes/:trackId', requireUser, async (request, response) => {
+    // The schema of the fields depends on the track's time zone.
+    const body = parseBody(z.looseObject({}), request);
+    const { user, params } = request;
     response.json(await saveLapTime(dependencies, { user, trackId: params.trackId, body }));
   });
 

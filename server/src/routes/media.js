@@ -1,11 +1,11 @@
 import { mediaInputSchema } from '@amberlap/shared';
 import { requireRecord } from '../ApiError.js';
 import { authenticateRequest, createGuards } from '../middleware/authentication.js';
-import { parseMultipart } from '../middleware/parseMultipart.js';
 import { createRateLimiter } from '../middleware/rateLimiter.js';
+import { receiveUpload } from '../middleware/receiveUpload.js';
 import { parseInput } from '../parseInput.js';
 import { removeMedia } from '../services/media.js';
-import { submitMedia } from '../services/submissions/media.js';
+import { submitMedia } from '../services/submissions/requests.js';
 import { findReadableUpload } from '../services/uploads.js';
 
 // Files are immutable, but one that a moderator removes must leave shared caches soon.
@@ -18,12 +18,14 @@ export function registerMediaRoutes(app, dependencies) {
     '/media',
     createRateLimiter(),
     requireContributor,
-    parseMultipart,
-    async ({ user, body, file: filePart }, response) => {
-      const { file, ...input } = parseInput(mediaInputSchema, { ...body, file: filePart?.buffer });
-      const { id, payload } = await submitMedia(dependencies, { user, input, file });
-      response.status(201).json({ id, path: payload.path });
-    },
+    receiveUpload(dependencies.config, async ({ user, body, file }) => {
+      const { file: filePath, ...input } = parseInput(mediaInputSchema, {
+        ...body,
+        file: file?.path,
+      });
+      const { id, targetId, payload } = await submitMedia(dependencies, { user, input, filePath });
+      return { id, targetId, path: payload.path };
+    }),
   );
 
   app.delete('/media/:id', requireModerator, async (request, response) => {

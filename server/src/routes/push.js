@@ -1,16 +1,16 @@
 import { pushAcknowledgementInputSchema, pushTokenInputSchema } from '@amberlap/shared';
 import { createGuards } from '../middleware/authentication.js';
-import { parseInput } from '../parseInput.js';
-import { acknowledgeMessages, listPendingMessages } from '../repositories/pushMessages.js';
+import { parseBody } from '../parseInput.js';
+import { acknowledgeMessages } from '../repositories/pushMessages.js';
 import { clearPushToken, setPushToken } from '../repositories/sessions.js';
-import { renderPushMessage } from '../templates/pushMessage.js';
+import { listPushMessages } from '../services/pushMessages.js';
 
 export function registerPushRoutes(app, dependencies) {
   const { pool } = dependencies;
   const { requireUser } = createGuards(dependencies);
 
   app.put('/me/push', requireUser, async (request, response) => {
-    const { token } = parseInput(pushTokenInputSchema, request.body);
+    const { token } = parseBody(pushTokenInputSchema, request);
     await setPushToken(pool, request.sessionId, token);
     response.sendStatus(204);
   });
@@ -21,12 +21,11 @@ export function registerPushRoutes(app, dependencies) {
   });
 
   app.get('/me/push/messages', requireUser, async ({ sessionId, user }, response) => {
-    const messages = await listPendingMessages(pool, sessionId);
-    response.json({ items: messages.map(message => renderPushMessage(message, user.language)) });
+    response.json({ items: await listPushMessages(dependencies, sessionId, user.language) });
   });
 
   app.post('/me/push/acknowledgements', requireUser, async (request, response) => {
-    const { messageIds } = parseInput(pushAcknowledgementInputSchema, request.body);
+    const { messageIds } = parseBody(pushAcknowledgementInputSchema, request);
     await acknowledgeMessages(pool, request.sessionId, messageIds);
     response.sendStatus(204);
   });

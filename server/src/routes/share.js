@@ -1,37 +1,57 @@
-import { DEFAULT_LANGUAGE, LANGUAGES } from '@amberlap/shared';
+// What people open outside the app: calendar feeds, share pages and their preview images.
+import { DEFAULT_LANGUAGE, languageQuerySchema } from '@amberlap/shared';
 import { requireRecord } from '../ApiError.js';
-import { findEvent, listEventLinks } from '../repositories/eventReads.js';
+import { negotiateLanguage } from '../middleware/negotiateLanguage.js';
+import { parseInput } from '../parseInput.js';
+import { findEvent, listEvents } from '../repositories/eventReads.js';
 import { findOrganizer } from '../repositories/organizers.js';
-import {
-  renderEventPage,
-  renderNotFoundPage,
-  renderOrganizerPage,
-} from '../templates/sharePages.js';
+import { getFilePath } from '../services/uploads.js';
+import { renderCalendarFeed } from '../templates/calendarFeed.js';
+import { renderEventPage } from '../templates/eventPage.js';
+import { renderOrganizerPage } from '../templates/organizerPage.js';
+import { renderPreviewImage } from '../templates/previewImage.js';
 
-const MAX_LISTED_EVENT_COUNT = 50;
+export function registerShareRoutes(app, { pool, config, sendCached }) {
+  const getOrganizer = async id => requireRecord(await findOrganizer(pool, id), 'organizer');
 
-function negotiateLanguage(request, response) {
-  response.vary('Accept-Language');
-  return request.acceptsLanguages(...LANGUAGES) || DEFAULT_LANGUAGE;
-}
-
-export function registerShareRoutes(app, { pool, config }) {
-  app.get('/share/events/:id', async (request, response) => {
-    const event = requireRecord(await findEvent(pool, request.params.id), 'event');
-    response.send(renderEventPage(event, negotiateLanguage(request, response), config.publicUrl));
+  app.get('/organizers/:id/calendar.ics', (request, response) => {
+    const { language = DEFAULT_LANGUAGE } = parseInput(languageQuerySchema, request.query);
+    async function renderBody() {
+      const organizer = await getOrganizer(request.params.id);
+      const events = await listEvents(pool, { organizerId: organizer.id });
+      return renderCalendarFeed({ organizer, events }, language, config.publicUrl);
+    }
+    return sendCached(request, response, {
+      type: 'text/calendar; charset=utf-8',
+      language,
+      renderBody,
+    });
   });
 
-  app.get('/share/organizers/:id', async (request, response) => {
-    const organizer = requireRecord(await findOrganizer(pool, request.params.id), 'organizer');
-    const filter = { organizerId: organizer.id, upcomingAt: new Date() };
-    const events = await listEventLinks(pool, filter, MAX_LISTED_EVENT_COUNT);
+  app.get('/share/events/:id', (request, response) => {
     const language = negotiateLanguage(request, response);
-    response.send(renderOrganizerPage({ organizer, events }, language, config.publicUrl));
+    async function renderBody() {
+      const event = requireRecord(await findEvent(pool, request.params.id), 'event');
+      return renderEventPage(event, language, config);
+    }
+    return sendCached(request, response, { type: 'html', language, renderBody });
   });
 
-  // People open these URLs in a browser, so an unknown id gets a page instead of JSON.
-  app.use('/share', (error, request, response, next) => {
-    if (error.status !== 404) return next(error);
-    response.status(404).send(renderNotFoundPage(negotiateLanguage(request, response)));
+  app.get('/share/organizers/:id', (request, response) => {
+    const language = negotiateLanguage(request, response);
+    async function renderBody() {
+      const organizer = await getOrganizer(request.params.id);
+      const events = await listEvents(pool, { organizerId: organizer.id, upcomingAt: new Date() });
+      return renderOrganizerPage({ organizer, events }, language, config);
+    }
+    return sendCached(request, response, { type: 'html', language, renderBody });
+  });
+
+  app.get('/share/organizers/:id/preview.jpg', (request, response) => {
+    async function renderBody() {
+      const { logoPath } = await getOrganizer(request.params.id);
+      return renderPreviewImage(logoPath && getFilePath(config, logoPath));
+    }
+    return sendCached(request, response, { type: 'jpeg', renderBody });
   });
 }

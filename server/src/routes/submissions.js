@@ -1,20 +1,21 @@
-import { applicationInputSchema } from '@amberlap/shared';
+import { applicationInputSchema, submissionQuerySchema } from '@amberlap/shared';
 import { createGuards } from '../middleware/authentication.js';
-import { parseInput } from '../parseInput.js';
-import { listSubmissionsOfAuthor } from '../repositories/submissions.js';
-import { submitApplication } from '../services/submissions/applications.js';
+import { parseBody, parseInput } from '../parseInput.js';
 import { withdrawSubmission } from '../services/submissions/lifecycle.js';
+import { getOwnSubmissionPage } from '../services/submissions/lists.js';
+import { submitApplication } from '../services/submissions/requests.js';
 
 export function registerSubmissionRoutes(app, dependencies) {
   const { requireUser } = createGuards(dependencies);
 
-  app.post('/applications', requireUser, async ({ user, body }, response) => {
-    const input = parseInput(applicationInputSchema, body);
-    response.status(201).json(await submitApplication(dependencies, { user, input }));
+  app.post('/applications', requireUser, async (request, response) => {
+    const input = parseBody(applicationInputSchema, request);
+    response.status(201).json(await submitApplication(dependencies, { user: request.user, input }));
   });
 
-  app.get('/me/submissions', requireUser, async ({ user }, response) => {
-    response.json({ items: await listSubmissionsOfAuthor(dependencies.pool, user.id) });
+  app.get('/me/submissions', requireUser, async (request, response) => {
+    const query = parseInput(submissionQuerySchema, request.query);
+    response.json(await getOwnSubmissionPage(dependencies, request.user.id, query));
   });
 
   app.delete('/submissions/:id', requireUser, async ({ user, params }, response) => {

@@ -2,30 +2,48 @@ import { randomUUID } from 'node:crypto';
 import { trackInputSchema } from '@amberlap/shared';
 import { requireRecord } from '../ApiError.js';
 import { createGuards } from '../middleware/authentication.js';
-import { parseInput } from '../parseInput.js';
-import { findTrackDetailJson, listTracksJson, upsertTrack } from '../repositories/tracks.js';
-import { updateTrack } from '../services/tracks.js';
+import { parseBody } from '../parseInput.js';
+import { findTrackDetail, listTracks } from '../repositories/tracks.js';
+import { runPublication } from '../services/publication.js';
+import { submitNewRecord } from '../services/submissions/requests.js';
+import { editTrack, publishNewTrack, removeTrack } from '../services/tracks.js';
 
 export function registerTrackRoutes(app, dependencies) {
   const { pool } = dependencies;
-  const { requireModerator } = createGuards(dependencies);
+  const { requireContributor, requireModerator } = createGuards(dependencies);
 
   app.get('/tracks', async (request, response) => {
-    response.type('json').send(await listTracksJson(pool));
+    response.json({ items: await listTracks(pool) });
   });
 
   app.get('/tracks/:id', async (request, response) => {
-    const trackJson = await findTrackDetailJson(pool, request.params.id);
-    response.type('json').send(requireRecord(trackJson, 'track'));
+    response.json(requireRecord(await findTrackDetail(pool, request.params.id), 'track'));
+  });
+
+  app.post('/tracks/proposals', requireContributor, async (request, response) => {
+    const proposal = {
+      user: request.user,
+      kind: 'track',
+      input: parseBody(trackInputSchema, request),
+    };
+    response.status(201).json(await submitNewRecord(dependencies, proposal));
   });
 
   app.post('/tracks', requireModerator, async (request, response) => {
-    const track = parseInput(trackInputSchema, request.body);
-    response.status(201).json(await upsertTrack(pool, randomUUID(), track));
+    const input = { ...parseBody(trackInputSchema, request), id: randomUUID() };
+    const track = await runPublication(dependencies, publication =>
+      publishNewTrack(publication, input),
+    );
+    response.status(201).json(track);
   });
 
   app.put('/tracks/:id', requireModerator, async (request, response) => {
-    const track = parseInput(trackInputSchema, request.body);
-    response.json(await updateTrack(dependencies, request.params.id, track));
+    const input = parseBody(trackInputSchema, request);
+    response.json(await editTrack(dependencies, request.params.id, input));
+  });
+
+  app.delete('/tracks/:id', requireModerator, async (request, response) => {
+    await removeTrack(dependencies, request.params.id);
+    response.sendStatus(204);
   });
 }

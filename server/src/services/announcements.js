@@ -1,28 +1,46 @@
-// Decides who hears about an approved event. Corrections to past events notify nobody.
-import { getEventPhase, getLocalDate } from '@amberlap/shared';
-import { findEvent } from '../repositories/eventReads.js';
+// Enqueues the push messages and emails of a publication. A change is `{ previousEvent, event }`.
+import { isPastEvent } from '@amberlap/shared';
+import { listAttendeeIds } from '../repositories/attendance.js';
 import { insertPushMessage } from '../repositories/pushMessages.js';
-import { enqueueAttendeeEmails } from './attendeeEmails.js';
+import { affectsAttendees, enqueueAttendeeEmails } from './emails/attendeeEmails.js';
 
-// A change to one of these fields could send a rider to the wrong track or on the wrong day.
-const EMAILED_FIELDS = ['status', 'start', 'end', 'trackId'];
+const isCorrectionOfPastEvent = ({ previousEvent, event }) =>
+  isPastEvent(previousEvent) && isPastEvent(event);
 
-const isPast = event =>
-  getEventPhase(event, getLocalDate(Date.now(), event.track.timeZone)) === 'past';
+const getNewNote = ({ previousEvent, event }) =>
+  event.changeNoteAt === previousEvent.changeNoteAt ? null : event.changeNote;
 
-export async function announceNewEvent({ client }, eventId) {
-  if (isPast(await findEvent(client, eventId))) return;
-  await insertPushMessage(client, { eventId, kind: 'newEvents' });
+export async function announceNewEvents({ client }, events) {
+  const eventIds = events.filter(event => !isPastEvent(event)).map(event => event.id);
+  if (eventIds.length > 0) await insertPushMessage(client, { kind: 'newEvents', eventIds });
 }
 
-/** Call after the update, with the event as it was before. */
-export async function announceEventChange(transaction, previousEvent) {
-  const event = await findEvent(transaction.client, previousEvent.id);
-  if (isPast(previousEvent) && isPast(event)) return;
+export async function announceEventChanges(publication, allChanges) {
+  const { client } = publication;
+  const changes = allChanges.filter(change => !isCorrectionOfPastEvent(change));
+  if (changes.length === 0) return;
 
-  await insertPushMessage(transaction.client, { eventId: event.id, kind: 'changes' });
-  const hasEmailedChange = EMAILED_FIELDS.some(field => event[field] !== previousEvent[field]);
-  if (hasEmailedChange && previousEvent.status === 'published') {
-    await enqueueAttendeeEmails(transaction, { previousEvent, event });
+  await insertPushMessage(client, {
+    kind: 'changes',
+    eventIds: changes.map(change => change.event.id),
+    hasNote: changes.some(getNewNote),
+  });
+  for (const change of changes) {
+    const note = getNewNote(change);
+    if (!note && !affectsAttendees(change)) continue;
+    const userIds = await listAttendeeIds(client, change.event.id);
+    await enqueueAttendeeEmails(publication, userIds, { ...change, note });
   }
+}
+
+/** Notifies `userIds`, who were moved from the removed `previousEvent` to `event`. */
+export async function announceReplacement(publication, userIds, change) {
+  if (!affectsAttendees(change) || isCorrectionOfPastEvent(change)) return;
+
+  await insertPushMessage(publication.client, {
+    kind: 'changes',
+    eventIds: [change.event.id],
+    removedEventId: change.previousEvent.id,
+  });
+  await enqueueAttendeeEmails(publication, userIds, change);
 }

@@ -1,20 +1,26 @@
+import { isScheduled } from '@amberlap/shared';
 import { ApiError, requireRecord } from '../ApiError.js';
 import {
   deleteAttendance,
   findAttendanceState,
   insertAttendance,
+  updateRegistration,
 } from '../repositories/attendance.js';
 
-/** `key` is `{ userId, eventId }`. Idempotent; returns `{ isAttending, attendeeCount }`. */
-export async function attendEvent({ pool }, key) {
-  const now = new Date();
-  const newCount = await insertAttendance(pool, key, now);
+/**
+ * `key` is `{ userId, eventId }`. An undefined `isRegistered` keeps its value. Idempotent; returns
+ * `{ isAttending, attendeeCount }`.
+ */
+export async function attendEvent({ pool }, key, isRegistered) {
+  const now = new Date().toISOString();
+  const newCount = await insertAttendance(pool, key, { isRegistered, now });
   if (newCount !== undefined) return { isAttending: true, attendeeCount: newCount };
 
+  if (isRegistered !== undefined) await updateRegistration(pool, key, isRegistered);
   const state = requireRecord(await findAttendanceState(pool, key), 'event');
-  const { status, pastAt, isAttending, attendeeCount } = state;
-  if (!isAttending && status === 'cancelled') {
-    throw new ApiError('EVENT_CANCELLED', 'a cancelled event cannot be attended');
+  const { pastAt, isAttending, attendeeCount } = state;
+  if (!isAttending && !isScheduled(state)) {
+    throw new ApiError('EVENT_CANCELLED', 'a cancelled or postponed event cannot be attended');
   }
   if (!isAttending && pastAt <= now) {
     throw new ApiError('EVENT_PAST', 'a past event cannot be attended');

@@ -1,8 +1,10 @@
 import { requireRecord } from '../ApiError.js';
 import { deleteMedia } from '../repositories/media.js';
-import { deleteUnusedFiles } from './uploads.js';
+import { runPublication } from './publication.js';
 
-export async function removeMedia(dependencies, mediaId) {
-  const paths = requireRecord(await deleteMedia(dependencies.pool, mediaId), 'media');
-  await deleteUnusedFiles(dependencies, paths);
-}
+export const removeMedia = (dependencies, mediaId) =>
+  runPublication(dependencies, async ({ client, changedIds, discardedPaths }) => {
+    const { eventId, paths } = requireRecord(await deleteMedia(client, mediaId), 'media');
+    changedIds.push(eventId);
+    discardedPaths.push(...paths);
+  });

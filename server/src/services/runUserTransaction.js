@@ -1,10 +1,10 @@
 import { requireRecord } from '../ApiError.js';
 import { runTransaction } from '../database.js';
-import { lockUser } from '../repositories/users.js';
+import { findUser, lockUser } from '../repositories/users.js';
 
-/** Like runTransaction, but first locks the user, so it cannot interleave with account deletion. */
+/** Calls `runStatements(client, user)` with the user locked against deletion and other writes. */
 export const runUserTransaction = (pool, userId, runStatements) =>
   runTransaction(pool, async client => {
-    requireRecord(await lockUser(client, userId), 'user');
-    return runStatements(client);
+    await lockUser(client, userId);
+    return runStatements(client, requireRecord(await findUser(client, userId), 'user'));
   });

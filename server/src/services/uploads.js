@@ -2,23 +2,31 @@ import { randomUUID } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { isModerator } from '@amberlap/shared';
-import { deleteUnreferencedUploads, findUpload, insertUpload } from '../repositories/uploads.js';
+import { deleteUnreferencedUploads, findUpload, insertUploads } from '../repositories/uploads.js';
 import { runUserTransaction } from './runUserTransaction.js';
+import { throwStorageError } from './uploadDirectory.js';
 
 const FILE_NAME_PATTERN = /^[\da-f-]{36}\.webp$/;
 
 const toUrlPath = fileName => `/files/${fileName}`;
 
-/** Stores the output of convertImage and returns its URL path. */
-export async function storeImage({ pool, config }, image, { ownerId, organizerId }) {
-  const fileName = `${randomUUID()}.webp`;
-  const path = toUrlPath(fileName);
-  // The row comes first, so that the periodic cleanup finds the file after a crash.
-  await runUserTransaction(pool, ownerId, client =>
-    insertUpload(client, { path, ownerId, organizerId }),
-  );
-  await writeFile(join(config.uploadDirectory, fileName), image);
-  return path;
+export const getFilePath = (config, urlPath) => join(config.uploadDirectory, basename(urlPath));
+
+/** Stores all of `images` or none, and returns their URL paths. `owner` has `ownerId`. */
+export async function storeImages(dependencies, images, owner) {
+  const { pool, config } = dependencies;
+  const paths = images.map(() => toUrlPath(`${randomUUID()}.webp`));
+  // The rows come first, so that the periodic cleanup finds the files after a crash.
+  await runUserTransaction(pool, owner.ownerId, client => insertUploads(client, paths, owner));
+  try {
+    for (const [index, image] of images.entries()) {
+      await writeFile(getFilePath(config, paths[index]), image);
+    }
+  } catch (error) {
+    await deleteUnusedFiles(dependencies, paths);
+    throwStorageError(error);
+  }
+  return paths;
 }
 
 /** Returns the upload if `user`, who is undefined for a guest, may read it. */
@@ -34,6 +42,6 @@ export async function findReadableUpload({ pool }, fileName, user) {
 export async function deleteUnusedFiles({ pool, config }, paths) {
   if (paths.length === 0) return;
   for (const path of await deleteUnreferencedUploads(pool, paths)) {
-    await rm(join(config.uploadDirectory, basename(path)), { force: true });
+    await rm(getFilePath(config, path), { force: true });
   }
 }

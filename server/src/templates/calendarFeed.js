@@ -3,6 +3,7 @@ import {
   getEventShareUrl,
   getLocalizedText,
   getOrganizerShareUrl,
+  isScheduled,
 } from '@amberlap/shared';
 import { formatTitle } from './eventText.js';
 import { escapeText, formatDateTime, joinContentLines } from './icalendar.js';
@@ -21,7 +22,12 @@ const UTC_TIME_ZONE_LINES = [
 
 function renderEvent(event, language, publicUrl) {
   const url = getEventShareUrl(publicUrl, event.id);
-  const paragraphs = [event.cancellationReason, getLocalizedText(event.info, language), url];
+  const paragraphs = [
+    event.cancellationReason,
+    event.changeNote,
+    getLocalizedText(event.info, language),
+    url,
+  ];
   return joinContentLines([
     'BEGIN:VEVENT',
     `UID:${event.id}`,
@@ -33,7 +39,7 @@ function renderEvent(event, language, publicUrl) {
     `SUMMARY:${escapeText(formatTitle(event, language))}`,
     `DESCRIPTION:${escapeText(paragraphs.filter(Boolean).join('\n\n'))}`,
     `LOCATION:${escapeText(formatTrackLocation(event.track))}`,
-    `STATUS:${event.status === 'cancelled' ? 'CANCELLED' : 'CONFIRMED'}`,
+    `STATUS:${isScheduled(event) ? 'CONFIRMED' : 'CANCELLED'}`,
     `URL:${url}`,
     'END:VEVENT',
   ]);

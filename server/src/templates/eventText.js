@@ -1,15 +1,32 @@
-import { formatDateRange, formatInstantRange, getLocalizedText } from '@amberlap/shared';
+import {
+  formatDateRange,
+  formatInstantRange,
+  getEventState,
+  getLocalDate,
+  getLocalizedText,
+  hasDate,
+} from '@amberlap/shared';
 import { getTranslator } from './getTranslator.js';
 
-/** Returns the title, after a translated "Cancelled:" for a cancelled event. */
+/** Returns the title, after a translated "Cancelled:" or "Postponed:" unless the event is on. */
 export function formatTitle(event, language) {
   const title = getLocalizedText(event.title, language);
-  if (event.status !== 'cancelled') return title;
-  return getTranslator(language)('event.cancelledTitle', { title });
+  const { name, isScheduled } = getEventState(event);
+  return isScheduled ? title : getTranslator(language)(`eventTitle.${name}`, { title });
 }
 
-export const formatSchedule = (event, language) =>
-  formatInstantRange(event, { timeZone: event.track.timeZone, language });
+export function formatSchedule(event, language) {
+  if (!hasDate(event)) return getTranslator(language)('event.noDate');
+  return formatInstantRange(event, { timeZone: event.track.timeZone, language });
+}
 
-export const formatDatesAndTrack = (event, language) =>
-  `${formatDateRange(event, language)} · ${event.track.name}`;
+export const formatDates = (event, language) =>
+  formatDateRange(event, { language, today: getLocalDate(Date.now(), event.track.timeZone) });
+
+export function formatDatesAndTrack(event, language) {
+  const dates = formatDates(event, language);
+  const dateText = hasDate(event)
+    ? dates
+    : getTranslator(language)('event.postponedFrom', { dates });
+  return `${dateText} · ${event.track.name}`;
+}

@@ -32,8 +32,27 @@ export const listUploadedFiles = () => readdir(server.config.uploadDirectory);
 
 export const listStatuses = responses => responses.map(response => response.status).sort();
 
-/** Waits until the email queue is empty, and returns the sent mail except sign-in codes. */
-export async function waitForAttendeeEmails() {
-  await expect.poll(() => countRows('pgboss.job')).toBe(0);
-  return server.mailer.messages.filter(message => message.text.includes('/share/events/'));
+/** Waits until no email is due, and returns the mail except sign-in codes that `session` got. */
+export async function waitForEmails(session) {
+  await expect.poll(() => countRows(`pgboss.job WHERE start_after < now() + '1 minute'`)).toBe(0);
+  return server.mailer.messages.filter(
+    ({ to, subject }) => (!session || to === session.user.email) && !/^\d{6}/.test(subject),
+  );
 }
+
+export const waitForAttendeeEmails = async () =>
+  (await waitForEmails()).filter(message => message.text.includes('/share/events/'));
+
+export const requestApproval = ({ id }) =>
+  createClient(seeder.moderator).post(`/review/${id}/approve`);
+
+export async function signInWithPush(profile) {
+  const session = await seeder.signIn(profile);
+  await seeder.callApi(session, 'PUT /me/push', { token: 'device-token' });
+  return session;
+}
+
+export const listPushMessages = session => seeder.listItems(session, '/me/push/messages');
+
+export const expectError = (response, status, body) =>
+  expect({ status: response.status, body: response.body }).toMatchObject({ status, body });

@@ -1,4 +1,5 @@
-import { buildLapTimeInput } from '../../../dev/builders.js';
+import { randomUUID } from 'node:crypto';
+import { buildLapTimeInput, getRelativeDate } from '../../../dev/builders.js';
 import { createClient, seeder } from './fixture.js';
 import { JPEG_FILE } from './images.js';
 
@@ -18,6 +19,14 @@ export async function buildRouteTable(actor) {
   const track = seeder.getTrack(event.track.name);
   const media = await seeder.publishMedia({ eventId: event.id, kind: 'photo', file: JPEG_FILE });
   const otherRider = await seeder.signIn();
+  const cancelledEvent = await seeder.cancelEvent(await seeder.publishEvent());
+  const emptyOrganizer = await seeder.publishOrganizer({ name: 'Zemgale Riders' });
+  const championship = { name: 'Gulf Trophy', season: 2027 };
+  const { id: championshipId } = await seeder.callApi(
+    seeder.moderator,
+    'POST /championships',
+    championship,
+  );
 
   const signInActor = {
     guest: () => null,
@@ -36,13 +45,21 @@ export async function buildRouteTable(actor) {
   const reason = { reason: 'Weather' };
   const groups = {
     guest: {
+      'GET /': {},
+      'GET /privacy': { query: { language: 'lv' } },
+      'GET /terms': {},
+      'GET /support': {},
+      'GET /operator': {},
+      'GET /catalog': { query: { cursor: event.id } },
+      'GET /attendee-counts': { query: { from: '2027-01-01' } },
+      'GET /share/organizers/:id/preview.jpg': { params: organizerParams },
       'GET /health': {},
       'GET /.well-known/apple-app-site-association': {},
       'GET /.well-known/assetlinks.json': {},
       'POST /auth/verify': {
         body: { email, code: await seeder.readSignInCode(email), language: 'lv' },
       },
-      'POST /auth/code': { body: { email, language: 'lv' } },
+      'POST /auth/code': { body: { email, language: 'lv', requestId: randomUUID() } },
       'GET /events': {
         query: {
           from: '2027-01-01',
@@ -68,13 +85,21 @@ export async function buildRouteTable(actor) {
     rider: {
       'GET /me': {},
       'PATCH /me': {
-        body: { displayName: 'Rider 46', language: 'et', notifyPrefs: { media: false } },
+        body: {
+          displayName: 'Rider 46',
+          language: 'et',
+          notifyPrefs: { media: false },
+          notificationScope: 'all',
+        },
       },
       'PUT /me/push': { body: { token: 'device-token' } },
       'GET /me/push/messages': {},
       'POST /me/push/acknowledgements': { body: { messageIds: [event.id] } },
       'DELETE /me/push': {},
-      'PUT /events/:id/attendance': { params: eventParams },
+      'PUT /organizers/:id/follow': { params: organizerParams },
+      'DELETE /organizers/:id/follow': { params: organizerParams },
+      'PUT /events/:id/attendance': { params: eventParams, body: { isRegistered: true } },
+      'GET /me/attendance': {},
       'DELETE /events/:id/attendance': { params: eventParams },
       'GET /users/:id/attendance': { params: { id: owner.user.id } },
       'PUT /laptimes/:trackId': { params: { trackId }, body: buildLapTimeInput() },
@@ -84,24 +109,65 @@ export async function buildRouteTable(actor) {
       'POST /applications': {
         body: { kind: 'organizer', organizerId, organizerName: 'Club', ...reason },
       },
-      'GET /me/submissions': {},
+      'GET /me/submissions': { query: { limit: 5, cursor: undefined } },
     },
     contributor: {
-      'POST /events': { body: { ...event, isDraft: true } },
-      'POST /organizers': { body: { name: 'Club' } },
-      'POST /media': { body: { eventId: event.id, kind: 'photo', url: '' }, file: JPEG_FILE },
+      'POST /events': {
+        body: {
+          ...event,
+          isDraft: false,
+          targetId: randomUUID(),
+          additionalDates: [getRelativeDate(17)],
+        },
+      },
+      'POST /organizers': { body: { name: 'Club', targetId: randomUUID() } },
+      'POST /tracks/proposals': { body: { ...track, name: 'Proposed circuit' } },
+      'POST /championships/proposals': { body: { name: 'Proposed cup', season: 2027 } },
+      'POST /media': {
+        body: {
+          eventId: event.id,
+          kind: 'photo',
+          url: '',
+          caption: 'Start',
+          targetId: randomUUID(),
+        },
+        file: JPEG_FILE,
+      },
     },
     member: {
-      'PUT /events/:id': { params: eventParams, body: { ...event, baseRevision: 0 } },
-      'POST /events/:id/cancellation': { params: eventParams, body: reason },
+      'PUT /events/:id': {
+        params: eventParams,
+        body: { ...event, baseRevision: 0, changeNote: 'Gate 2', shouldApplyToSeries: true },
+      },
+      'POST /events/:id/cancellation': {
+        params: eventParams,
+        body: { ...reason, isPostponed: true },
+      },
+      'POST /events/:id/removal': { params: eventParams, body: { ...reason, replacementId: null } },
+      'POST /events/:id/reinstatement': {
+        params: { id: cancelledEvent.id },
+        body: { start: event.start, end: event.end, trackId, registrationDeadline: null },
+      },
+      'GET /organizers/:id/pending-changes': { params: organizerParams },
+      'GET /organizers/:id/members': { params: organizerParams },
+      'DELETE /organizers/:id/members/:userId': {
+        params: { id: organizerId, userId: otherRider.user.id },
+      },
       'PUT /organizers/:id': {
         params: organizerParams,
-        body: { ...(await seeder.getOrganizer(organizerId)), baseRevision: 0 },
+        body: { ...(await seeder.getOrganizer(organizerId)), country: 'LV', baseRevision: 0 },
       },
       'POST /organizers/:id/logo': { params: organizerParams, file: JPEG_FILE },
     },
     moderator: {
-      'GET /review': {},
+      'GET /review': { query: { limit: 5, cursor: undefined } },
+      'PUT /users/:id/suspension': { params: { id: otherRider.user.id } },
+      'GET /suspensions': {},
+      'DELETE /users/:id/suspension': { params: { id: otherRider.user.id } },
+      'PUT /championships/:id': { params: { id: championshipId }, body: championship },
+      'DELETE /championships/:id': { params: { id: championshipId } },
+      'DELETE /organizers/:id': { params: { id: emptyOrganizer.id } },
+      'DELETE /tracks/:id': { params: { id: seeder.getTrack('KymiRing').id } },
       'POST /review/:id/approve': {
         params: { id: (await submitApplication(await seeder.signIn())).id },
       },
@@ -109,7 +175,7 @@ export async function buildRouteTable(actor) {
         params: { id: (await submitApplication(await seeder.signIn())).id },
         body: reason,
       },
-      'POST /tracks': { body: track },
+      'POST /tracks': { body: { ...track, name: 'New circuit' } },
       'PUT /tracks/:id': { params: { id: trackId }, body: track },
       'POST /championships': { body: { name: 'Amber Cup', season: 2027 } },
       'DELETE /media/:id': { params: { id: media.targetId } },

@@ -21,7 +21,7 @@ export const EventCard = memo(function EventCard({ event, children }) {
 
   const title = getLocalizedText(event.title, i18n.language);
   const detail = joinDetails([
-    formatDateRange(event, i18n.language),
+    formatDateRange(event, { language: i18n.language, today: event.firstDate }),
     event.track.name,
     attendeeCountText,
   ]);

@@ -16,7 +16,8 @@ import { AttendButton } from './AttendButton.jsx';
 import { DateColumn } from './DateColumn.jsx';
 
 function formatTimeOrDates(event, deviceTimeZone, language) {
-  if (event.firstDate !== event.lastDate) return formatDateRange(event, language);
+  if (event.firstDate !== event.lastDate)
+    return formatDateRange(event, { language: language, today: event.firstDate });
   const time = getLocalTime(event.start, event.track.timeZone);
   const offset = formatForeignOffset(event, deviceTimeZone);
   return offset ? `${time} ${offset}` : time;

@@ -2,7 +2,7 @@ import {
   EVENT_TYPES,
   getMonthRange,
   getWeekdayIndex,
-  isPublished,
+  isScheduled,
   listDates,
 } from '@amberlap/shared';
 
@@ -18,7 +18,7 @@ export function listCalendarDays(month, events) {
   const monthEvents = listEventsInRange(events, range);
   return listDates(range.from, range.to).map(date => {
     const dayEvents = listEventsInRange(monthEvents, { from: date, to: date });
-    const hasType = type => dayEvents.some(event => event.type === type && isPublished(event));
+    const hasType = type => dayEvents.some(event => event.type === type && isScheduled(event));
     return { date, events: dayEvents, types: EVENT_TYPES.filter(hasType) };
   });
 }

@@ -22,7 +22,7 @@ export function OrganizerCard({ organizer, events, isUnpublished }) {
   const nextEvent = summary?.nextEvent;
   const nextEventText = nextEvent
     ? t('organizer.next', {
-        event: `${formatDateRange(nextEvent, i18n.language)}, ${nextEvent.track.name}`,
+        event: `${formatDateRange(nextEvent, { language: i18n.language, today: nextEvent.firstDate })}, ${nextEvent.track.name}`,
       })
     : t('organizer.noUpcoming');
   const label = joinDetails([

@@ -1,4 +1,4 @@
-import { isPublished } from '@amberlap/shared';
+import { isScheduled } from '@amberlap/shared';
 import { countTracks, getSeason, listSeasonEvents } from '../events/seasons.js';
 
 /**
@@ -6,7 +6,7 @@ import { countTracks, getSeason, listSeasonEvents } from '../events/seasons.js';
  * upcoming. Returns null without published events. `events` is sorted by start.
  */
 export function summarizeOrganizer(events, getPhase) {
-  const publishedEvents = events.filter(isPublished);
+  const publishedEvents = events.filter(isScheduled);
   if (publishedEvents.length === 0) return null;
 
   const nextEvent = publishedEvents.find(event => getPhase(event) !== 'past');

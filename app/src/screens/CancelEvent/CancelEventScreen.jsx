@@ -1,4 +1,4 @@
-import { getLocalizedText, reasonInputSchema } from '@amberlap/shared';
+import { getLocalizedText, rejectionInputSchema } from '@amberlap/shared';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/forms/FormScreen.jsx';
 import { TextField } from '../../components/forms/TextField.jsx';
@@ -14,7 +14,7 @@ export function CancelEventScreen({ route }) {
   const [submitCancellation] = submissionsApi.submitCancellation.useMutation();
 
   async function handleSubmit() {
-    const isSent = await form.submitValues(reasonInputSchema, data =>
+    const isSent = await form.submitValues(rejectionInputSchema, data =>
       submitCancellation({ eventId, data }),
     );
     if (isSent) form.closeForm('submission.sent');

@@ -1,4 +1,4 @@
-import { canContribute, canManageOrganizer, isPublished } from '@amberlap/shared';
+import { canContribute, canManageOrganizer, isScheduled } from '@amberlap/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -41,7 +41,7 @@ function ActionRows({ event, user }) {
           />
         </>
       )}
-      {isMember && isPublished(event) && (
+      {isMember && isScheduled(event) && (
         <InfoRow
           icon="calendar-remove-outline"
           color="error"

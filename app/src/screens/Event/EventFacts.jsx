@@ -1,4 +1,4 @@
-import { getLocalizedText, isPublished } from '@amberlap/shared';
+import { getLocalizedText, isScheduled } from '@amberlap/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -38,7 +38,7 @@ export function EventFacts({ event }) {
         icon="clock-outline"
         title={formatEventSchedule(event, today, i18n)}
         subtitle={joinDetails([
-          isPublished(event) && countdownText,
+          isScheduled(event) && countdownText,
           offset && t('event.trackTime', { offset }),
         ])}
       />

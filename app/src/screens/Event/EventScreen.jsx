@@ -1,4 +1,4 @@
-import { formatDateRange, getEventShareUrl, getLocalizedText, isPublished } from '@amberlap/shared';
+import { formatDateRange, getEventShareUrl, getLocalizedText, isScheduled } from '@amberlap/shared';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { RoundButton } from '../../components/controls/RoundButton.jsx';
@@ -27,7 +27,10 @@ export function EventScreen({ route }) {
 
   function shareEvent() {
     const title = getLocalizedText(event.title, i18n.language);
-    const details = joinDetails([formatDateRange(event, i18n.language), event.track.name]);
+    const details = joinDetails([
+      formatDateRange(event, { language: i18n.language, today: event.firstDate }),
+      event.track.name,
+    ]);
     dispatch(shareLines([title, details, getEventShareUrl(apiUrl, event.id)]));
   }
 
@@ -37,7 +40,7 @@ export function EventScreen({ route }) {
   const mediaQuery = { ...query, data: event.media };
   const actions = (
     <>
-      {isPublished(event) && (
+      {isScheduled(event) && (
         <RoundButton
           icon="calendar-plus"
           label={t('deviceCalendar.add')}

@@ -1,4 +1,4 @@
-import { addDays, formatDateRange, getLocalizedText, isPublished } from '@amberlap/shared';
+import { addDays, formatDateRange, getLocalizedText, isScheduled } from '@amberlap/shared';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { SelectField } from '../../components/forms/SelectField.jsx';
@@ -14,7 +14,10 @@ const PAST_DAY_COUNT = 180;
 const FUTURE_DAY_COUNT = 14;
 
 const describeEvent = (event, language) =>
-  joinDetails([getLocalizedText(event.title, language), formatDateRange(event, language)]);
+  joinDetails([
+    getLocalizedText(event.title, language),
+    formatDateRange(event, { language: language, today: event.firstDate }),
+  ]);
 
 export function FixedEvent({ eventId }) {
   const { i18n } = useTranslation();
@@ -42,7 +45,7 @@ export function EventSelectField() {
   if (!query.data) return <QueryState query={query} />;
 
   const options = query.data
-    .filter(isPublished)
+    .filter(isScheduled)
     .map(event => ({
       value: event.id,
       label: joinDetails([describeEvent(event, i18n.language), event.track.name]),

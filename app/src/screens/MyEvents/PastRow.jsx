@@ -1,4 +1,4 @@
-import { formatLapTime, isPublished } from '@amberlap/shared';
+import { formatLapTime, isScheduled } from '@amberlap/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../../components/controls/RoundButton.jsx';
@@ -17,7 +17,7 @@ export function PastRow({ event }) {
     ? t('lapTime.bestHere', { time: formatLapTime(lapTime.timeMs) })
     : t('lapTime.record');
 
-  if (!isPublished(event)) return <EventRow event={event} />;
+  if (!isScheduled(event)) return <EventRow event={event} />;
 
   const lapTimeButton = (
     <RoundButton

@@ -1,4 +1,4 @@
-import { isPublished } from '@amberlap/shared';
+import { isScheduled } from '@amberlap/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +52,7 @@ export function RiderEvents() {
     () => (isUpcoming ? buildUpcomingItems(upcomingEvents) : buildPastItems(pastEvents)),
     [isUpcoming, upcomingEvents, pastEvents],
   );
-  const calendarEvents = upcomingEvents.filter(isPublished);
+  const calendarEvents = upcomingEvents.filter(isScheduled);
   const segments = [
     { value: 'upcoming', label: joinDetails([t('common.upcoming'), upcomingEvents.length]) },
     { value: 'past', label: joinDetails([t('myEvents.past'), pastEvents.length]) },

@@ -1,4 +1,4 @@
-import { isPublished } from '@amberlap/shared';
+import { isScheduled } from '@amberlap/shared';
 import { groupEventsByMonth } from '../../components/events/groupEventsByMonth.js';
 import { listSeasonEvents, listSeasons } from '../../components/events/seasons.js';
 import { findOverlappingIds } from './findOverlappingIds.js';
@@ -25,7 +25,7 @@ export function buildUpcomingItems(events) {
     isOverlapping: overlappingIds.has(event.id),
   });
 
-  const nextEvent = events.find(isPublished);
+  const nextEvent = events.find(isScheduled);
   const monthItems = buildMonthItems(
     events.filter(event => event !== nextEvent),
     buildItem,

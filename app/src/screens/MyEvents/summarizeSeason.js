@@ -1,9 +1,9 @@
-import { isPublished, listDates } from '@amberlap/shared';
+import { isScheduled, listDates } from '@amberlap/shared';
 import { countTracks } from '../../components/events/seasons.js';
 
 /** Counts events, distinct days and distinct tracks, without cancelled events. */
 export function summarizeSeason(events) {
-  const publishedEvents = events.filter(isPublished);
+  const publishedEvents = events.filter(isScheduled);
   const dates = publishedEvents.flatMap(event => listDates(event.firstDate, event.lastDate));
   return {
     eventCount: publishedEvents.length,

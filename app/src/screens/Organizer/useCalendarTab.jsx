@@ -1,4 +1,4 @@
-import { formatDate, getMonth, isPublished } from '@amberlap/shared';
+import { formatDate, getMonth, isScheduled } from '@amberlap/shared';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -14,7 +14,7 @@ import { selectPhaseGetter, selectToday } from '../../data/slices/clock.js';
 function EmptyMonth({ month, events, onSelect }) {
   const { t, i18n } = useTranslation();
 
-  const laterEvent = events.find(event => isPublished(event) && getMonth(event.firstDate) > month);
+  const laterEvent = events.find(event => isScheduled(event) && getMonth(event.firstDate) > month);
   const action = laterEvent && {
     label: t('organizer.nextMonthWithEvents', {
       month: formatDate(laterEvent.firstDate, 'monthYear', i18n.language),

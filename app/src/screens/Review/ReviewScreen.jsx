@@ -1,4 +1,4 @@
-import { reasonInputSchema } from '@amberlap/shared';
+import { rejectionInputSchema } from '@amberlap/shared';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
@@ -43,7 +43,7 @@ function ReviewForm({ item, references }) {
   }
 
   async function handleReject() {
-    const isRejected = await form.submitValues(reasonInputSchema, data =>
+    const isRejected = await form.submitValues(rejectionInputSchema, data =>
       rejectSubmission({ submissionId, data }),
     );
     if (isRejected) form.closeForm('submissionStatus.rejected');

@@ -1,7 +1,7 @@
-import { getLocalDate, getLocalTime, getMonth } from './dates.js';
+import { getLocalDate, getLocalTime, getMonth, getYear } from './dates.js';
 import { moment, parseDate } from './moment.js';
 
-const COMMON_PATTERNS = { weekday: 'ddd', month: 'MMMM' };
+const COMMON_PATTERNS = { weekday: 'ddd', month: 'MMMM', monthShort: 'MMM' };
 
 // `rangeStart` and `rangeEnd` format the two ends of a range within one month.
 const PATTERNS = {
@@ -55,13 +55,21 @@ const PATTERNS = {
 export const formatDate = (date, style, language) =>
   parseDate(date).locale(language).format(PATTERNS[language][style]);
 
-/** Returns, in English, "18 Jun", "18–20 Jun" or "30 Oct – 1 Nov". */
-export function formatDateRange({ firstDate, lastDate }, language) {
-  if (firstDate === lastDate) return formatDate(firstDate, 'short', language);
-  if (getMonth(firstDate) === getMonth(lastDate)) {
+/** Formats `date` in the style 'short' or 'medium', with its year unless it is that of `today`. */
+export const formatNearDate = (date, style, { language, today }) =>
+  formatDate(date, getYear(date) === getYear(today) ? style : `${style}Year`, language);
+
+/**
+ * Returns, in English, "18 Jun", "18–20 Jun" or "30 Oct – 1 Nov". `options` are those of
+ * formatNearDate.
+ */
+export function formatDateRange({ firstDate, lastDate }, options) {
+  const { language, today } = options;
+  if (firstDate === lastDate) return formatNearDate(firstDate, 'short', options);
+  if (getMonth(firstDate) === getMonth(lastDate) && getYear(firstDate) === getYear(today)) {
     return `${formatDate(firstDate, 'rangeStart', language)}–${formatDate(lastDate, 'rangeEnd', language)}`;
   }
-  return `${formatDate(firstDate, 'short', language)} – ${formatDate(lastDate, 'short', language)}`;
+  return [firstDate, lastDate].map(date => formatNearDate(date, 'short', options)).join(' – ');
 }
 
 /** Returns, in English, "Fri 18 Jun 2027, 09:00". */

@@ -16,8 +16,12 @@ test.each([
   ['2027-06-18', '2027-06-20', 'lv', '18.–20. jūn.'],
   ['2027-06-18', '2027-06-20', 'lt', 'birž. 18–20 d.'],
   ['2027-06-18', '2027-06-20', 'et', '18.–20. juuni'],
+  ['2028-01-22', '2028-01-22', 'en', '22 Jan 2028'],
+  ['2027-12-31', '2028-01-01', 'en', '31 Dec – 1 Jan 2028'],
 ])('formats %s to %s in %s as %s', (firstDate, lastDate, language, expectedText) => {
-  expect(formatDateRange({ firstDate, lastDate }, language)).toBe(expectedText);
+  expect(formatDateRange({ firstDate, lastDate }, { language, today: '2027-01-08' })).toBe(
+    expectedText,
+  );
 });
 
 test.each([

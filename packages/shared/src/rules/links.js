@@ -1,60 +1,52 @@
-const SOCIAL_DOMAINS = {
-  facebook: ['facebook.com', 'fb.com', 'fb.me'],
-  instagram: ['instagram.com'],
-  youtube: ['youtube.com', 'youtu.be'],
-  tiktok: ['tiktok.com'],
-  x: ['x.com', 'twitter.com'],
-  telegram: ['t.me', 'telegram.me'],
-  whatsapp: ['wa.me', 'whatsapp.com'],
-};
+import { formatHostName, parseHostName } from './hostNames.js';
+import { getSocialKind } from './socialNetworks.js';
 
-export const SOCIAL_KINDS = [...Object.keys(SOCIAL_DOMAINS), 'other'];
+// The groups are the scheme, the host, and the port with everything after it.
+const URL_PATTERN = /^(?:(https?):\/\/)?([^\s/?#:@]+)((?::\d+)?(?:[/?#]\S*)?)$/i;
+const TRAILING_PUNCTUATION_PATTERN = /[.,;:!?]+$/;
+const IP_ADDRESS_PATTERN = /^(\d{1,3}\.){3}\d{1,3}$/;
 
-const SCHEME_PATTERN = /^[a-z][a-z\d+-]*:/i;
-const HOSTNAME_PATTERN = /^[^.]+(\.[^.]+)+$/;
+// A link that is copied out of these services carries its destination in a query parameter.
+const REDIRECT_PAGES = [
+  { pattern: /^[\w.]*\b(facebook|messenger)\.com\/l\.php$/, parameter: 'u' },
+  { pattern: /^l\.instagram\.com\/$/, parameter: 'u' },
+  { pattern: /^www\.(google\.com\/url|youtube\.com\/redirect)$/, parameter: 'q' },
+  { pattern: /^\w+\.safelinks\.protection\.outlook\.com\/$/, parameter: 'url' },
+];
+
+function findRedirectDestination({ hostname, pathname, searchParams }) {
+  const page = REDIRECT_PAGES.find(({ pattern }) => pattern.test(hostname + pathname));
+  return page && searchParams.get(page.parameter);
+}
 
 /** Returns the normalized https URL for `text`, which may omit the scheme, or null. */
 export function parseHttpsUrl(text) {
-  const trimmedText = text.trim();
-  // The URL parser drops whitespace and a leading "@", which would hide a typing error.
-  if (/\s|^@/.test(trimmedText)) return null;
+  const match = URL_PATTERN.exec(text.trim().replace(TRAILING_PUNCTUATION_PATTERN, ''));
+  if (!match) return null;
 
-  const absoluteUrl = SCHEME_PATTERN.test(trimmedText) ? trimmedText : `https://${trimmedText}`;
-  if (!URL.canParse(absoluteUrl)) return null;
+  const [, scheme = 'https', typedHost, suffix] = match;
+  const host = IP_ADDRESS_PATTERN.test(typedHost) ? typedHost : parseHostName(typedHost);
+  if (!host || !URL.canParse(`https://${host}${suffix}`)) return null;
 
-  const url = new URL(absoluteUrl);
-  const hasCredentials = url.username !== '' || url.password !== '';
-  const isValid =
-    url.protocol === 'https:' && !hasCredentials && HOSTNAME_PATTERN.test(url.hostname);
-  return isValid ? url.href : null;
+  const url = new URL(`https://${host}${suffix}`);
+  const destination = findRedirectDestination(url);
+  if (destination) return parseHttpsUrl(destination);
+
+  // Every known network serves https; another host may not.
+  const supportsHttps = scheme.toLowerCase() === 'https' || getSocialKind(url.href) !== 'other';
+  return supportsHttps ? url.href : null;
 }
 
-export const getDisplayHost = url => new URL(url).hostname.replace(/^www\./, '');
+export const getDisplayHost = url => formatHostName(new URL(url).hostname.replace(/^www\./, ''));
 
-/** Returns the member of SOCIAL_KINDS that the host name of `url` belongs to. */
-export function getSocialKind(url) {
-  const { hostname } = new URL(url);
-  const isInDomain = domain => hostname === domain || hostname.endsWith(`.${domain}`);
-  return Object.keys(SOCIAL_DOMAINS).find(kind => SOCIAL_DOMAINS[kind].some(isInDomain)) ?? 'other';
-}
+// Unlike decodeURIComponent, URLSearchParams does not throw for a malformed escape sequence.
+export const decodeUrlText = text =>
+  new URLSearchParams(`text=${text.replace(/[&+]/g, encodeURIComponent)}`).get('text');
 
-// These hosts and first path segments carry opaque identifiers instead of account names.
-const OPAQUE_HOSTS = ['youtu.be', 'chat.whatsapp.com', 'vm.tiktok.com', 'vt.tiktok.com'];
-const OPAQUE_SEGMENT_PATTERN =
-  /^(\+.*|.*\.php|channel|events|i|joinchat|live|message|p|playlist|reels?|send|share|shorts|watch)$/;
-// The account name follows these path segments.
-const NAME_PREFIX_SEGMENTS = ['c', 'groups', 'pages', 'people', 's', 'user'];
-
-/** Returns the account name in a social link ("@club"), or its host if it names no account. */
-export function getSocialHandle({ kind, url }) {
+/** Returns the host of `url`, with the rest of it if another of `allUrls` has the same host. */
+export function getLinkLabel(url, allUrls) {
   const host = getDisplayHost(url);
-  const [firstSegment, secondSegment] = new URL(url).pathname.split('/').filter(Boolean);
-  const segment = NAME_PREFIX_SEGMENTS.includes(firstSegment) ? secondSegment : firstSegment;
-  const isOpaque = !segment || OPAQUE_HOSTS.includes(host) || OPAQUE_SEGMENT_PATTERN.test(segment);
-  if (kind === 'other' || isOpaque) return host;
-
-  // Unlike decodeURIComponent, URLSearchParams does not throw for a malformed escape sequence.
-  const name = new URLSearchParams(`name=${segment}`).get('name').replace(/^@/, '');
-  if (kind === 'facebook') return name;
-  return kind === 'whatsapp' ? `+${name}` : `@${name}`;
+  if (!allUrls.some(other => other !== url && getDisplayHost(other) === host)) return host;
+  const { pathname, search, hash } = new URL(url);
+  return host + decodeUrlText(pathname.replace(/\/$/, '') + search + hash);
 }

@@ -17,13 +17,20 @@ export function formatPrice(amount, currency, language) {
   return formatters.get(key).format(amount);
 }
 
+const EURO_PATTERN = /^(€|eur)|(€|eur|euro|eurot|eurų|eiro)$/i;
+// "120,-" means no cents. A period or comma groups thousands only if cents follow.
+const AMOUNT_PATTERN =
+  /^(\d{1,6}|\d{1,3}\s\d{3}|\d{1,3}[.,]\d{3}(?=[.,]))(?:[.,](?:[-–]|(\d{0,2})))?$/;
+
+export const mentionsEuro = text => EURO_PATTERN.test(text);
+
 /**
- * Parses a non-negative amount with a decimal comma or point. Returns null for anything else,
- * including "1,200", whose separator is ambiguous.
+ * Parses a non-negative amount with a decimal comma or point, and an optional euro sign. Returns
+ * null for anything else, including "1,200", whose separator is ambiguous.
  */
 export function parsePrice(text) {
-  const match = /^(\d{1,6}|\d{1,3}\s\d{3})(?:[.,](\d{0,2}))?$/.exec(text.trim());
+  const match = AMOUNT_PATTERN.exec(text.replace(EURO_PATTERN, '').trim());
   if (!match) return null;
   const [, units, cents] = match;
-  return Number(`${units.replace(/\s/, '')}.${cents || 0}`);
+  return Number(`${units.replace(/\D/, '')}.${cents || 0}`);
 }

@@ -4,3 +4,8 @@ export const getEventShareUrl = (origin, eventId) => `${origin}/share/events/${e
 
 export const getOrganizerShareUrl = (origin, organizerId) =>
   `${origin}/share/organizers/${organizerId}`;
+
+export const getFeedUrl = (origin, organizerId, language) =>
+  `${origin}/organizers/${organizerId}/calendar.ics?language=${language}`;
+
+export const toWebcalUrl = url => url.replace(/^https?:/, 'webcal:');

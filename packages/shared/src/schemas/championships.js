@@ -1,6 +1,10 @@
 import { z } from 'zod';
-import { nameField, seasonField } from './fields.js';
+import { idField, nameField, seasonField } from './fields.js';
 
-export const championshipInputSchema = z.object({ name: nameField, season: seasonField });
+export const championshipInputSchema = z.object({
+  name: nameField,
+  season: seasonField,
+  targetId: idField.optional(),
+});
 
 export const championshipSchema = z.object({ id: z.string(), name: z.string(), season: z.int() });

@@ -1,86 +1,8 @@
 import { z } from 'zod';
-import {
-  BIKE_CLASSES,
-  DEFAULT_CURRENCY,
-  EVENT_TYPES,
-  MAX_LINK_COUNT,
-  MAX_PAGE_SIZE,
-} from '../constants.js';
-import { parsePrice } from '../rules/price.js';
-import { championshipSchema } from './championships.js';
-import {
-  allowBlank,
-  createParserTransform,
-  dateField,
-  httpsUrlField,
-  idField,
-  instantField,
-  localizedDescriptionField,
-  localizedTitleField,
-  revisionField,
-} from './fields.js';
+import { BIKE_CLASSES, EVENT_TYPES } from '../constants.js';
+import { dateField, idField, pageQueryShape } from './fields.js';
 import { mediaSchema } from './media.js';
-import { organizerSummarySchema } from './organizers.js';
-import { createListSchema, localizedTextSchema } from './responses.js';
-import { trackSummarySchema } from './tracks.js';
-
-const MAX_CHAMPIONSHIP_COUNT = 10;
-
-const removeDuplicates = values => [...new Set(values)];
-
-const priceField = z
-  .union([z.number(), z.string()])
-  .transform(createParserTransform(value => parsePrice(String(value)), 'invalidPrice'));
-
-const currencyField = z
-  .string()
-  .trim()
-  .toUpperCase()
-  .regex(/^[A-Z]{3}$/);
-
-const classListField = z.array(z.enum(BIKE_CLASSES));
-
-const commonInputShape = {
-  title: localizedTitleField,
-  championshipIds: z
-    .array(idField)
-    .max(MAX_CHAMPIONSHIP_COUNT)
-    .transform(removeDuplicates)
-    .default([]),
-  priceAmount: allowBlank(priceField),
-  priceCurrency: currencyField.default(DEFAULT_CURRENCY),
-  info: localizedDescriptionField,
-  registrationUrls: z
-    .array(httpsUrlField)
-    .max(MAX_LINK_COUNT)
-    .transform(removeDuplicates)
-    .default([]),
-  baseRevision: revisionField.optional(),
-};
-
-/** The duration limit depends on the track's time zone; check it with exceedsMaxDuration. */
-export const eventInputSchema = z
-  .object({
-    ...commonInputShape,
-    type: z.enum(EVENT_TYPES),
-    trackId: idField,
-    organizerId: idField,
-    classes: classListField.min(1, 'classRequired').transform(removeDuplicates),
-    start: instantField,
-    end: instantField,
-  })
-  .refine(event => event.end >= event.start, { path: ['end'], error: 'endBeforeStart' });
-
-/** A draft needs only its English title. */
-export const eventDraftInputSchema = z.object({
-  ...commonInputShape,
-  type: allowBlank(z.enum(EVENT_TYPES)),
-  trackId: allowBlank(idField),
-  organizerId: allowBlank(idField),
-  classes: classListField.transform(removeDuplicates).default([]),
-  start: allowBlank(instantField),
-  end: allowBlank(instantField),
-});
+import { createRecordsSchema, localizedTextSchema } from './responses.js';
 
 export const eventQuerySchema = z
   .object({
@@ -88,52 +10,53 @@ export const eventQuerySchema = z
     to: dateField.optional(),
     organizerId: idField.optional(),
     trackId: idField.optional(),
-    limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(MAX_PAGE_SIZE),
-    cursor: z.string().optional(),
+    ...pageQueryShape,
   })
   .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], error: 'endBeforeStart' });
 
-export const eventSummarySchema = z.object({
+/** An event in the catalog. */
+export const eventSchema = z.object({
   id: z.string(),
   title: localizedTextSchema,
-  type: z.enum(EVENT_TYPES),
+  type: z.enum(EVENT_TYPES).catch('other'),
+  // There is no fallback: an event with an unknown status must not be shown as on, or as cancelled.
   status: z.enum(['published', 'cancelled']),
+  isPostponed: z.boolean(),
+  cancellationReason: z.string().nullable(),
   start: z.iso.datetime(),
   end: z.iso.datetime(),
   // The result of getCoveredRange.
   firstDate: z.iso.date(),
   lastDate: z.iso.date(),
   trackId: z.string(),
-  track: trackSummarySchema,
   organizerId: z.string(),
-  organizer: organizerSummarySchema,
-  classes: classListField,
+  championshipIds: z.array(z.string()),
+  seriesId: z.string().nullable(),
+  classes: z
+    .array(z.string())
+    .transform(names => names.filter(name => BIKE_CLASSES.includes(name))),
   priceAmount: z.number().nullable(),
   priceCurrency: z.string(),
+  isMinimumPrice: z.boolean(),
+  info: localizedTextSchema,
   registrationUrls: z.array(z.string()),
-  attendeeCount: z.int(),
+  registrationDeadline: z.iso.date().nullable(),
+  changeNote: z.string().nullable(),
+  changeNoteAt: z.iso.datetime().nullable(),
+  // The schedule before the most important move, and the time zone that it was entered in.
+  previousStart: z.iso.datetime().nullable(),
+  previousEnd: z.iso.datetime().nullable(),
+  previousTimeZone: z.string().nullable(),
+  previousTrackId: z.string().nullable(),
   photoCount: z.int(),
   resultCount: z.int(),
   revision: z.int(),
-});
-
-export const eventPageSchema = createListSchema(eventSummarySchema).extend({
-  nextCursor: z.string().nullable(),
-});
-
-export const eventDetailSchema = eventSummarySchema.extend({
-  info: localizedTextSchema,
-  championshipIds: z.array(z.string()),
-  championships: z.array(championshipSchema),
-  media: z.array(mediaSchema),
   updatedAt: z.iso.datetime(),
-  cancellationReason: z.string().nullable(),
-  previousStart: z.iso.datetime().nullable(),
-  previousTrackId: z.string().nullable(),
-  previousTrack: trackSummarySchema.nullable(),
 });
 
-export const attendanceResultSchema = z.object({
-  isAttending: z.boolean(),
+/** The part of GET /events/:id that the catalog does not have, and the revision that it is from. */
+export const eventExtrasSchema = z.object({
+  revision: z.int(),
   attendeeCount: z.int(),
+  media: createRecordsSchema(mediaSchema),
 });

@@ -5,24 +5,41 @@ import {
   LANGUAGES,
   MAX_DESCRIPTION_LENGTH,
   MAX_NAME_LENGTH,
+  MAX_PAGE_SIZE,
   MAX_REASON_LENGTH,
   MAX_SEASON,
   MAX_URL_LENGTH,
   MIN_SEASON,
 } from '../constants.js';
 import { isCountryCode } from '../rules/dates.js';
+import { parseEmail } from '../rules/email.js';
 import { parseHttpsUrl } from '../rules/links.js';
+import { cleanText } from '../rules/text.js';
 
 const MAX_EMAIL_LENGTH = 254;
 
 // PostgreSQL rejects NUL and unpaired surrogates; the other control characters corrupt feeds.
 const hasValidCharacters = text => !/[\p{Cc}\p{Cs}]/u.test(text.replace(/[\n\t]/g, ''));
 
-const isBlank = value => value === undefined || (typeof value === 'string' && value.trim() === '');
+const isBlank = value => typeof value === 'string' && cleanText(value) === '';
+
+const mapBlankToNull = schema =>
+  z.preprocess(value => (isBlank(value) ? null : value), schema.nullable());
 
 /** Makes `schema` optional: an omitted or blank value becomes null. */
-export const allowBlank = schema =>
-  z.preprocess(value => (isBlank(value) ? null : value), schema.nullable()).default(null);
+export const allowBlank = schema => mapBlankToNull(schema).default(null);
+
+/** Like allowBlank, but an omitted value stays omitted, so an edit keeps the published one. */
+export const allowOmitted = schema => mapBlankToNull(schema).optional();
+
+/**
+ * Returns the `when` option that runs a check across fields as soon as `fieldNames` are valid.
+ * By default zod skips it until every field is, so a form would show its errors in two rounds.
+ */
+export const whenValid =
+  (...fieldNames) =>
+  ({ issues }) =>
+    issues.every(({ path }) => path?.length > 0 && !fieldNames.includes(path[0]));
 
 /** Returns a zod transform that reports `errorCode` when `parseValue` returns null. */
 export const createParserTransform = (parseValue, errorCode) => (value, context) => {
@@ -31,20 +48,30 @@ export const createParserTransform = (parseValue, errorCode) => (value, context)
   return parsedValue;
 };
 
-const createTextField = (maxLength, normalizeWhitespace) =>
+/** The base of every field that a person types or pastes. */
+export const typedText = z.string().overwrite(cleanText);
+
+/** A field that takes a number, or text that `parseText` converts to one. */
+export const createNumberField = (parseText, errorCode) =>
   z
-    .string()
-    .overwrite(normalizeWhitespace)
-    .trim()
-    .normalize()
-    .min(1, 'required')
-    .max(maxLength)
-    .refine(hasValidCharacters, 'invalidCharacter');
+    .union([z.number(), typedText.min(1, 'required')])
+    .transform(
+      createParserTransform(
+        value => (typeof value === 'number' ? value : parseText(value)),
+        errorCode,
+      ),
+    );
 
-const createLineField = maxLength => createTextField(maxLength, text => text.replace(/\s+/g, ' '));
+const limitText = (schema, maxLength) =>
+  schema.min(1, 'required').max(maxLength).refine(hasValidCharacters, 'invalidCharacter');
 
-const createMultilineField = maxLength =>
-  createTextField(maxLength, text => text.replace(/\r\n?/g, '\n'));
+export const createLineField = maxLength =>
+  limitText(
+    typedText.overwrite(text => text.replace(/\s+/g, ' ')),
+    maxLength,
+  );
+
+const createMultilineField = maxLength => limitText(typedText, maxLength);
 
 const omitNullValues = object =>
   Object.fromEntries(Object.entries(object).filter(([, value]) => value !== null));
@@ -58,7 +85,7 @@ export const idField = z.guid().toLowerCase();
 export const languageField = z.enum(LANGUAGES);
 export const revisionField = z.int32().min(0);
 export const seasonField = z.int().min(MIN_SEASON).max(MAX_SEASON);
-export const countryField = z.string().trim().toUpperCase().refine(isCountryCode);
+export const countryField = typedText.toUpperCase().refine(isCountryCode);
 
 export const nameField = createLineField(MAX_NAME_LENGTH);
 export const reasonField = createMultilineField(MAX_REASON_LENGTH);
@@ -67,13 +94,9 @@ export const localizedDescriptionField = createLocalizedField(
   createMultilineField(MAX_DESCRIPTION_LENGTH),
 ).default({});
 
-export const emailField = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .min(1, 'required')
-  .max(MAX_EMAIL_LENGTH)
-  .pipe(z.email('invalidEmail'));
+export const emailField = createLineField(MAX_EMAIL_LENGTH)
+  .transform(createParserTransform(parseEmail, 'invalidEmail'))
+  .pipe(z.string().max(MAX_EMAIL_LENGTH));
 
 export const httpsUrlField = createLineField(MAX_URL_LENGTH)
   .transform(createParserTransform(parseHttpsUrl, 'httpsRequired'))
@@ -81,6 +104,21 @@ export const httpsUrlField = createLineField(MAX_URL_LENGTH)
 
 // ISO 8601 has a year 0000, but PostgreSQL does not.
 export const dateField = z.iso.date().refine(date => date >= '0001', 'outOfRange');
+
+export const seasonDateField = z.iso
+  .date()
+  .refine(date => seasonField.safeParse(Number(date.slice(0, 4))).success, 'outOfRange');
+
+export const pageQueryShape = {
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(MAX_PAGE_SIZE),
+  cursor: z.string().optional(),
+};
+
+/** `targetId` identifies a new record, and `baseRevision` the revision that an edit started from. */
+export const versionShape = {
+  targetId: idField.optional(),
+  baseRevision: revisionField.optional(),
+};
 
 export const instantField = z.iso
   .datetime({ offset: true })

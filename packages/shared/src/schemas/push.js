@@ -11,8 +11,10 @@ export const pushAcknowledgementInputSchema = z.object({
 export const pushMessageSchema = z.object({
   id: z.string(),
   // The name of the notification preference that enables the message.
-  kind: z.enum(['newEvents', 'changes', 'media']),
+  kind: z.string(),
   eventId: z.string(),
   title: z.string(),
   body: z.string(),
+  // Distinguishes equal titles in a summary of several messages.
+  dateText: z.string().optional(),
 });

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { EVENT_TYPES } from '../constants.js';
 import { seasonField } from './fields.js';
 import { leaderboardEntrySchema } from './lapTimes.js';
 import { trackSummarySchema } from './tracks.js';
@@ -12,7 +11,7 @@ export const statisticsSchema = z.object({
   season: z.int(),
   // The current season and every season that has events, newest first.
   seasons: z.array(z.int()),
-  countsByType: z.record(z.enum(EVENT_TYPES), z.int()),
+  countsByType: z.record(z.string(), z.int()),
   countsByCountry: z.array(z.object({ country: z.string(), eventCount: z.int() })),
   // All-time: the first three entries of each track that has lap times.
   leaderboards: z.array(

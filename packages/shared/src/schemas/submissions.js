@@ -1,9 +1,17 @@
 import { z } from 'zod';
-import { APPLICATION_KINDS } from '../constants.js';
-import { eventDetailSchema } from './events.js';
-import { allowBlank, idField, nameField, reasonField } from './fields.js';
+import { APPLICATION_KINDS, OPEN_STATUSES } from '../constants.js';
+import { eventSchema } from './events.js';
+import {
+  allowBlank,
+  idField,
+  nameField,
+  pageQueryShape,
+  reasonField,
+  whenValid,
+} from './fields.js';
 import { organizerSchema } from './organizers.js';
 import { localizedTextSchema } from './responses.js';
+import { userSchema } from './users.js';
 
 /** An organizer application has `organizerId` or else `organizerName`; other kinds have neither. */
 export const applicationInputSchema = z
@@ -15,7 +23,7 @@ export const applicationInputSchema = z
   })
   .refine(
     ({ kind, organizerId, organizerName }) => kind !== 'organizer' || organizerId || organizerName,
-    { path: ['organizerName'], error: 'required' },
+    { path: ['organizerName'], error: 'required', when: whenValid('kind', 'organizerName') },
   )
   .transform(application => {
     if (application.kind !== 'organizer') {
@@ -24,18 +32,34 @@ export const applicationInputSchema = z
     return application.organizerId ? { ...application, organizerName: null } : application;
   });
 
-/** The body of a cancellation request and of a rejection. */
-export const reasonInputSchema = z.object({ reason: reasonField });
+export const rejectionInputSchema = z.object({ reason: reasonField });
+
+export const submissionQuerySchema = z.object(pageQueryShape);
+
+const kindSchema = z.enum([
+  'application',
+  'event',
+  'eventEdit',
+  'cancellation',
+  'reinstatement',
+  'removal',
+  'organizer',
+  'media',
+  'track',
+  'championship',
+]);
 
 /**
  * `payload` is the output of the kind's input schema. For media it also has `path` and
- * `thumbnailPath`. `subject` is the title of the event, or `{ en: name }` of the organizer, that
- * the submission concerns; it is null for a rider or team application.
+ * `thumbnailPath`. `subject` is the title of the event, or `{ en: name }` of the other record,
+ * that the submission concerns; it is null for a rider or team application.
  */
 export const submissionSchema = z.object({
   id: z.string(),
-  kind: z.enum(['application', 'event', 'eventEdit', 'cancellation', 'organizer', 'media']),
-  status: z.enum(['draft', 'pending', 'approved', 'rejected']),
+  kind: kindSchema,
+  status: z.enum([...OPEN_STATUSES, 'approved']),
+  // Whether the record was approved and has since been removed.
+  isRemoved: z.boolean(),
   targetId: z.string(),
   subject: localizedTextSchema.nullable(),
   payload: z.looseObject({}),
@@ -44,6 +68,25 @@ export const submissionSchema = z.object({
 });
 
 export const reviewItemSchema = submissionSchema.extend({
-  author: z.object({ id: z.string(), email: z.string(), displayName: z.string().nullable() }),
-  publishedVersion: z.union([eventDetailSchema, organizerSchema]).nullable(),
+  author: userSchema.pick({
+    id: true,
+    email: true,
+    displayName: true,
+    role: true,
+    organizerIds: true,
+    isSuspended: true,
+  }),
+  publishedVersion: z.union([eventSchema, organizerSchema]).nullable(),
+  // The members of RECORD_FIELDS that approval would publish, and those of them that prevent it.
+  changedFields: z.array(z.string()),
+  conflictingFields: z.array(z.string()),
+  // The first dates of the other events that approval would create or change.
+  seriesDates: z.array(z.iso.date()),
+});
+
+/** A submission for an organizer or one of its events that waits for review. */
+export const pendingChangeSchema = z.object({
+  kind: kindSchema,
+  targetId: z.string(),
+  isOwn: z.boolean(),
 });

@@ -1,22 +1,38 @@
 import { z } from 'zod';
 import { isTimeZone } from '../rules/dates.js';
-import { allowBlank, countryField, httpsUrlField, nameField } from './fields.js';
+import { parseCoordinate, parseTrackLength } from '../rules/trackMeasures.js';
+import {
+  allowBlank,
+  countryField,
+  createNumberField,
+  httpsUrlField,
+  nameField,
+  typedText,
+  versionShape,
+} from './fields.js';
 import { leaderboardEntrySchema } from './lapTimes.js';
+import { createRecordsSchema } from './responses.js';
 
 const MIN_TRACK_LENGTH_M = 100;
 const MAX_TRACK_LENGTH_M = 100_000;
 
-const timeZoneField = z.string().trim().refine(isTimeZone);
+const createCoordinateField = maxDegrees =>
+  createNumberField(parseCoordinate, 'invalidCoordinate').pipe(
+    z.number().min(-maxDegrees).max(maxDegrees),
+  );
 
 export const trackInputSchema = z.object({
+  ...versionShape,
   name: nameField,
   country: countryField,
   town: nameField,
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
-  lengthM: z.int().min(MIN_TRACK_LENGTH_M).max(MAX_TRACK_LENGTH_M),
+  lat: createCoordinateField(90),
+  lng: createCoordinateField(180),
+  lengthM: createNumberField(parseTrackLength, 'invalidLength').pipe(
+    z.int().min(MIN_TRACK_LENGTH_M).max(MAX_TRACK_LENGTH_M),
+  ),
   website: allowBlank(httpsUrlField),
-  timeZone: timeZoneField,
+  timeZone: typedText.refine(isTimeZone),
 });
 
 /** The track fields that are embedded in other responses. */
@@ -33,8 +49,10 @@ export const trackSchema = trackSummarySchema.extend({
   lat: z.number(),
   lng: z.number(),
   website: z.string().nullable(),
+  revision: z.int(),
 });
 
-export const trackDetailSchema = trackSchema.extend({
-  leaderboard: z.array(leaderboardEntrySchema),
+/** The part of GET /tracks/:id that the catalog does not have. */
+export const trackExtrasSchema = z.object({
+  leaderboard: createRecordsSchema(leaderboardEntrySchema),
 });

@@ -1,34 +1,37 @@
-import { randomUUID } from 'node:crypto';
 import { organizerInputSchema } from '@amberlap/shared';
-import { findOrganizer, insertMembership, upsertOrganizer } from '../../repositories/organizers.js';
-import { findProposedOrganizerId } from '../../repositories/submissions.js';
+import { parseInput } from '../../parseInput.js';
+import { insertOrganizer, listOrganizers } from '../../repositories/organizers.js';
 import { promoteToContributor } from '../../repositories/users.js';
-import { createSubmission } from './lifecycle.js';
-import { assertOrganizerExists } from './organizers.js';
+import { addMember } from '../memberships.js';
+import { getReferencedOrganizer } from '../organizers.js';
+import { assertUniqueName } from '../records.js';
 
-async function resolveTargetId(pool, user, { kind, organizerId }) {
-  if (kind !== 'organizer') return user.id;
-  if (organizerId === null) return (await findProposedOrganizerId(pool, user.id)) ?? randomUUID();
-  await assertOrganizerExists(pool, organizerId);
-  return organizerId;
-}
+export async function planApplication(client, { author, targetId, payload }) {
+  const userId = author.id;
+  if (payload.kind !== 'organizer') return { subject: null, content: { userId } };
 
-export async function submitApplication(dependencies, { user, input }) {
-  return createSubmission(dependencies, {
-    authorId: user.id,
-    kind: 'application',
-    targetId: await resolveTargetId(dependencies.pool, user, input),
-    payload: input,
-  });
-}
-
-export async function applyApplication({ client }, { authorId, targetId, payload }) {
-  await promoteToContributor(client, authorId);
-  if (payload.kind !== 'organizer') return;
-
-  if (!(await findOrganizer(client, targetId))) {
-    const organizer = organizerInputSchema.parse({ name: payload.organizerName });
-    await upsertOrganizer(client, targetId, organizer);
+  const membership = { userId, organizerId: targetId };
+  if (payload.organizerId) {
+    const { name } = await getReferencedOrganizer(client, payload.organizerId);
+    return { subject: { en: name }, content: membership };
   }
-  await insertMembership(client, { userId: authorId, organizerId: targetId });
+
+  const name = payload.organizerName;
+  assertUniqueName({ name }, await listOrganizers(client), 'organizerName');
+  return { subject: { en: name }, content: { ...membership, newPageName: name } };
+}
+
+export async function publishApplication(
+  publication,
+  { userId, organizerId, newPageName },
+  moderator,
+) {
+  const { client, changedIds } = publication;
+  await promoteToContributor(client, userId);
+  if (newPageName) {
+    const organizer = parseInput(organizerInputSchema, { name: newPageName });
+    await insertOrganizer(client, { ...organizer, id: organizerId });
+    changedIds.push(organizerId);
+  }
+  if (organizerId) await addMember(publication, { userId, organizerId }, moderator.id);
 }

@@ -1,77 +1,72 @@
-import { randomUUID } from 'node:crypto';
-import { canManageOrganizer } from '@amberlap/shared';
-import { ApiError, createFieldError, requireRecord } from '../../ApiError.js';
-import { findOrganizer, upsertOrganizer } from '../../repositories/organizers.js';
-import { findOpenSubmissionId } from '../../repositories/submissions.js';
+import { applyFields, RECORD_FIELDS } from '@amberlap/shared';
+import { createFieldError, requireRecord } from '../../ApiError.js';
+import {
+  findOrganizer,
+  insertOrganizer,
+  listOrganizers,
+  updateOrganizer,
+} from '../../repositories/organizers.js';
+import { insertRevision } from '../../repositories/revisions.js';
 import { findUpload } from '../../repositories/uploads.js';
-import { convertImage } from '../convertImage.js';
-import { storeImage } from '../uploads.js';
-import { createSubmission } from './lifecycle.js';
-import { assertCurrentRevision, resolveBaseRevision } from './revisions.js';
+import { compareEdit, createConflictError } from '../edits.js';
+import { assertCanManageOrganizer } from '../permissions.js';
+import { assertUniqueName } from '../records.js';
 
-const LOGO_SIZE_PX = 512;
-
-export function assertMember(user, organizerId) {
-  if (!canManageOrganizer(user, organizerId)) {
-    throw new ApiError('FORBIDDEN', `user is not a member of organizer ${organizerId}`);
-  }
-}
-
-export async function assertOrganizerExists(pool, organizerId) {
-  if (!(await findOrganizer(pool, organizerId))) {
-    throw createFieldError('organizerId', 'notFound', `organizer ${organizerId} does not exist`);
-  }
-}
-
-async function assertLogoAvailable(pool, { authorId, targetId }, logoPath) {
-  const upload = await findUpload(pool, logoPath);
-  const isAvailable =
-    upload?.organizerId === targetId && (upload.isPublished || upload.ownerId === authorId);
-  if (!isAvailable) {
+async function assertOwnLogo(client, author, { id, logoPath }) {
+  const upload = await findUpload(client, logoPath);
+  if (upload?.organizerId !== id || upload.ownerId !== author.id) {
     const message = 'logoPath must be the published logo or an own upload for this organizer';
     throw createFieldError('logoPath', 'notFound', message);
   }
 }
 
-async function createOrganizerSubmission(dependencies, key, payload) {
-  const { logoPath } = payload;
-  if (logoPath) await assertLogoAvailable(dependencies.pool, key, logoPath);
-  return createSubmission(dependencies, {
-    ...key,
-    payload,
-    uploadPaths: logoPath ? [logoPath] : [],
-  });
+async function mergeEdit(client, { author, targetId, payload }) {
+  const record = requireRecord(await findOrganizer(client, targetId), 'organizer');
+  assertCanManageOrganizer(author, targetId);
+  const comparison = await compareEdit(client, 'organizer', { record, edit: payload });
+  if (comparison.conflictingFields.length > 0) throw createConflictError(record, comparison);
+  return {
+    previousOrganizer: record,
+    organizer: applyFields(record, payload, comparison.changedFields),
+    isEmpty: comparison.changedFields.length === 0,
+  };
 }
 
-export function submitNewOrganizer(dependencies, { user, input }) {
-  const key = { authorId: user.id, kind: 'organizer', targetId: randomUUID() };
-  return createOrganizerSubmission(dependencies, key, input);
+/** A payload with `baseRevision` edits a page; one without it creates a page. */
+export async function planOrganizer(client, submission) {
+  const { author, targetId, payload } = submission;
+  const { previousOrganizer, organizer, isEmpty } =
+    payload.baseRevision === undefined
+      ? { organizer: { ...payload, id: targetId } }
+      : await mergeEdit(client, submission);
+
+  assertUniqueName(organizer, await listOrganizers(client));
+  const hasNewLogo = organizer.logoPath && organizer.logoPath !== previousOrganizer?.logoPath;
+  if (hasNewLogo) await assertOwnLogo(client, author, organizer);
+  return {
+    subject: { en: organizer.name },
+    uploadPaths: hasNewLogo ? [organizer.logoPath] : [],
+    isEmpty,
+    content: { previousOrganizer, organizer },
+  };
 }
 
-/** Submits an edit of a published page, or resubmits the user's own unpublished one. */
-export async function submitOrganizerEdit(dependencies, { user, organizerId, input }) {
-  const key = { authorId: user.id, kind: 'organizer', targetId: organizerId };
-  const organizer = await findOrganizer(dependencies.pool, organizerId);
-  if (!organizer) {
-    requireRecord(await findOpenSubmissionId(dependencies.pool, key), 'organizer');
-    return createOrganizerSubmission(dependencies, key, input);
+export async function publishOrganizer(publication, { previousOrganizer, organizer }) {
+  const { client, changedIds, discardedPaths } = publication;
+  if (previousOrganizer) {
+    await insertRevision(client, 'organizer', previousOrganizer);
+    await updateOrganizer(client, organizer);
+  } else {
+    await insertOrganizer(client, organizer);
   }
-  assertMember(user, organizerId);
-  return createOrganizerSubmission(dependencies, key, resolveBaseRevision(input, organizer));
+  if (previousOrganizer?.logoPath) discardedPaths.push(previousOrganizer.logoPath);
+  changedIds.push(organizer.id);
 }
 
-/** Returns the path for the `logoPath` of the user's next edit. */
-export async function uploadLogo(dependencies, { user, organizerId, file }) {
-  requireRecord(await findOrganizer(dependencies.pool, organizerId), 'organizer');
-  assertMember(user, organizerId);
-  if (!file) throw createFieldError('file', 'required', 'multipart part "file" is required');
-  const logo = await convertImage(file, LOGO_SIZE_PX);
-  return storeImage(dependencies, logo, { ownerId: user.id, organizerId });
-}
+export async function reviewOrganizer(database, { payload, publishedVersion }) {
+  if (!publishedVersion) return { changedFields: RECORD_FIELDS.organizer };
 
-export async function applyOrganizer({ client }, { targetId, payload }) {
-  const organizer = await findOrganizer(client, targetId);
-  if (organizer) assertCurrentRevision(payload, organizer);
-  await upsertOrganizer(client, targetId, payload);
-  return { supersededPaths: organizer?.logoPath ? [organizer.logoPath] : [] };
+  const versions = { record: publishedVersion, edit: payload };
+  const { changedFields, conflictingFields } = await compareEdit(database, 'organizer', versions);
+  return { changedFields, conflictingFields };
 }

@@ -1,69 +1,55 @@
 import { runTransaction } from '../../database.js';
-import { listEventDetails } from '../../repositories/eventReads.js';
-import { listOrganizersByIds } from '../../repositories/organizers.js';
-import { lockPublication } from '../../repositories/locks.js';
-import { listPendingSubmissions } from '../../repositories/submissions.js';
-import { lockUser } from '../../repositories/users.js';
+import { findUser, lockUser } from '../../repositories/users.js';
+import { enqueueContributionEmails } from '../emails/contributionEmails.js';
+import { runPublication } from '../publication.js';
 import { deleteUnusedFiles } from '../uploads.js';
-import { applyApplication } from './applications.js';
-import { applyCancellation } from './cancellations.js';
-import { applyEvent } from './events.js';
-import { getSubmission, transitionSubmission } from './lifecycle.js';
-import { applyMedia } from './media.js';
-import { applyOrganizer } from './organizers.js';
+import { SUBMISSION_KINDS } from './kinds.js';
+import {
+  createClosedError,
+  getSubmission,
+  planSubmission,
+  transitionSubmission,
+} from './lifecycle.js';
 
-// Each function publishes a payload inside the approval's transaction. It may return
-// `{ supersededPaths }`, the files to delete after the commit.
-const APPLY_FUNCTIONS = {
-  application: applyApplication,
-  event: applyEvent,
-  eventEdit: applyEvent,
-  cancellation: applyCancellation,
-  organizer: applyOrganizer,
-  media: applyMedia,
-};
+const announceDecision = (transaction, { id, authorId }, moderator) =>
+  enqueueContributionEmails(
+    transaction,
+    { userIds: [authorId], actorId: moderator.id },
+    { topic: 'decision', submissionId: id },
+  );
 
-export async function listReviewItems({ pool }) {
-  const submissions = await listPendingSubmissions(pool);
-  const targetIds = submissions.map(submission => submission.targetId);
-  const records = [
-    ...(await listEventDetails(pool, { ids: targetIds })),
-    ...(await listOrganizersByIds(pool, targetIds)),
-  ];
-  const recordsById = new Map(records.map(record => [record.id, record]));
-  return submissions.map(submission => ({
-    ...submission,
-    publishedVersion: recordsById.get(submission.targetId) ?? null,
-  }));
-}
+/** Checks the submission again, publishes it and enqueues its notifications in one transaction. */
+export const approveSubmission = (dependencies, submissionId, moderator) =>
+  runPublication(dependencies, async publication => {
+    const { client } = publication;
+    const submission = await getSubmission(client, submissionId);
+    if (submission.status !== 'pending') throw createClosedError();
 
-/** Publishes the payload and enqueues its notifications in one transaction. */
-export async function approveSubmission(dependencies, submissionId) {
+    // The author's own writes lock the user before their submissions; so does this.
+    await lockUser(client, submission.authorId);
+    const plan = await planSubmission(
+      client,
+      await findUser(client, submission.authorId),
+      submission,
+    );
+    const transition = { fromStatuses: ['pending'], status: 'approved' };
+    const approvedSubmission = await transitionSubmission(client, submissionId, transition);
+
+    const { publishContent, isApprovalEmailed } = SUBMISSION_KINDS[submission.kind];
+    if (!plan.isEmpty) await publishContent(publication, plan.content, moderator);
+    if (isApprovalEmailed) await announceDecision(publication, submission, moderator);
+    const { isRemoved } = await getSubmission(client, submissionId);
+    return { ...approvedSubmission, isRemoved };
+  });
+
+export async function rejectSubmission(dependencies, submissionId, { moderator, reason }) {
   const { pool, jobQueue } = dependencies;
   const submission = await getSubmission(pool, submissionId);
-  const { approvedSubmission, result } = await runTransaction(pool, async client => {
-    await lockPublication(client);
-    // Account deletion locks the user before the user's submissions and events; so does this.
-    await lockUser(client, submission.authorId);
-    return {
-      approvedSubmission: await transitionSubmission(client, submissionId, {
-        fromStatuses: ['pending'],
-        status: 'approved',
-      }),
-      result: await APPLY_FUNCTIONS[submission.kind]({ client, jobQueue }, submission),
-    };
+  const rejectedSubmission = await runTransaction(pool, async client => {
+    await announceDecision({ client, jobQueue }, submission, moderator);
+    const transition = { fromStatuses: ['pending'], status: 'rejected', reviewNote: reason };
+    return transitionSubmission(client, submissionId, transition);
   });
-  await deleteUnusedFiles(dependencies, result?.supersededPaths ?? []);
-  return approvedSubmission;
-}
-
-export async function rejectSubmission(dependencies, submissionId, reason) {
-  const { uploadPaths } = await getSubmission(dependencies.pool, submissionId);
-  const rejectedSubmission = await transitionSubmission(dependencies.pool, submissionId, {
-    fromStatuses: ['pending'],
-    status: 'rejected',
-    reviewNote: reason,
-  });
-  await deleteUnusedFiles(dependencies, uploadPaths);
+  await deleteUnusedFiles(dependencies, submission.uploadPaths);
   return rejectedSubmission;
 }
