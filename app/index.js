@@ -15,5 +15,5 @@ function Root() {
 
 keepSplashScreenVisible();
 registerNotificationHandlers();
-registerBackgroundTask(() => runtime.synchronize());
+registerBackgroundTask(() => runtime.synchronizeDevice());
 registerRootComponent(Root);

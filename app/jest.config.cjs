@@ -1,8 +1,10 @@
 const ES_MODULE_PACKAGES = [
   '@formatjs',
+  '@openspacelabs',
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
+  'expo',
   'immer',
   'react-native[^/]*',
   'react-redux',

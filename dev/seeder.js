@@ -108,8 +108,12 @@ export async function createSeeder(apiUrl, listMail = fetchDevMail) {
   const publishEvent = async (fields, session = moderator) =>
     getEvent(await publishRecord(session, 'POST /events', await buildEventInput(fields)));
 
+  const submitEventEdit = (session, event, changes) =>
+    callApi(session, `PUT /events/${event.id}`, { ...event, ...changes });
   const editEvent = (event, changes) =>
-    publishRecord(moderator, `PUT /events/${event.id}`, { ...event, ...changes }).then(getEvent);
+    submitEventEdit(moderator, event, changes)
+      .then(approveSubmission)
+      .then(() => getEvent(event.id));
 
   /** `kind` is 'cancellation', 'reinstatement' or 'removal'. */
   const changeStatus = (event, kind, body) =>
@@ -147,6 +151,7 @@ export async function createSeeder(apiUrl, listMail = fetchDevMail) {
     getEvent,
     submitEvent,
     publishEvent,
+    submitEventEdit,
     editEvent,
     cancelEvent,
     postponeEvent,

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { renderDemoPhoto } from '../dev/demo/images.js';
 import { insertDemoData } from '../dev/demo/insertDemoData.js';
 import { test } from './support/fixtures.js';
 
@@ -40,4 +41,17 @@ test('dragging the month grid to the left shows the next month', async ({ openPh
   await phone.page.mouse.up();
 
   await expect(monthHeading).toHaveText(nextMonth);
+});
+
+test('a double tap enlarges a results sheet', async ({ seeder, openPhone }) => {
+  const { id: eventId } = await seeder.publishEvent();
+  await seeder.publishMedia({ eventId, kind: 'result', file: await renderDemoPhoto(0) });
+  const phone = await openPhone({ link: `amberlap://events/${eventId}` });
+  await phone.pressButton('Results 1');
+  const image = phone.getByRole('img', 'Image 1');
+  const { x, y, width, height } = await image.boundingBox();
+
+  await phone.page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 30 });
+
+  await expect.poll(async () => (await image.boundingBox()).width).toBeGreaterThan(2 * width);
 });

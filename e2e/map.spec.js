@@ -31,3 +31,19 @@ test('the map shows loaded tiles and the marker with the network blocked', async
   await expect.poll(listTileWidths).toContain(512);
   expect(blockedUrls.filter(url => !url.startsWith(server.apiUrl))).toEqual([]);
 });
+
+test('the marker is centred after the map loaded without a size', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const hidingStyle = await phone.page.addStyleTag({ content: 'iframe { display: none }' });
+  await phone.pressButton('Tracks');
+  await phone.pressButton(/^Biķernieku trase/);
+  const frame = phone.page.getByTitle('Map: Biķernieku trase');
+  const marker = frame.contentFrame().locator('.track-marker');
+  await expect(marker).toBeAttached();
+
+  await hidingStyle.evaluate(element => element.remove());
+
+  const findCentreX = locator => locator.boundingBox().then(({ x, width }) => x + width / 2);
+  await expect(marker).toBeVisible();
+  await expect.poll(() => findCentreX(marker)).toBeCloseTo(await findCentreX(frame), -1);
+});

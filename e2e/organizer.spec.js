@@ -10,8 +10,7 @@ test('a new user gets an organizer page and edits it, and a guest sees the resul
   const moderator = await openPhone({ session: seeder.moderator });
 
   async function approveSubmission(expectedText) {
-    await moderator.openTab('Settings');
-    await moderator.pressButton(/^Review Queue/);
+    await moderator.openSetting('Review Queue');
     await moderator.pressButton(/^Žaibo Trasa/);
     await expect(moderator.getByText(expectedText)).toBeVisible();
     await moderator.pressButton('Approve');
@@ -55,4 +54,28 @@ test('a new user gets an organizer page and edits it, and a guest sees the resul
   await expect(guest.getByText('+370 612 34567')).toBeVisible();
   await expect(guest.getByText('@zaibo')).toBeVisible();
   await expect(guest.page.locator('main img:visible')).toHaveJSProperty('naturalHeight', 512);
+});
+
+test('a second person joins a page that was edited before', async ({ seeder, openPhone }) => {
+  const organizer = await seeder.editOrganizer(await seeder.publishOrganizer(), { country: 'LV' });
+  const link = `amberlap://organizers/${organizer.id}`;
+  await seeder.signInContributor({ organizerId: organizer.id, email: 'first@club.example' });
+
+  const applicant = await openPhone({ link });
+  await applicant.openTab('Contacts');
+  await applicant.pressButton(/^Do you run this page/);
+  await applicant.signIn('second@club.example');
+  await applicant.fillField('Reason', 'I am the secretary');
+  await applicant.pressButton('Submit');
+  await expect(applicant.getByText('Sent for review')).toBeVisible();
+
+  const moderator = await openPhone({ session: seeder.moderator });
+  await moderator.openSetting('Review Queue');
+  await moderator.pressButton(/^Daugava Moto Club/);
+  await moderator.pressButton('Approve');
+  await expect(moderator.getByText('Nothing to review')).toBeVisible();
+
+  await applicant.page.reload();
+  await applicant.pressButton('Managers');
+  await expect(applicant.getByRole('button', 'Remove: first@club.example')).toBeVisible();
 });

@@ -7,7 +7,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ConfirmProvider } from './components/ConfirmProvider.jsx';
 import { ErrorBoundary } from './components/ErrorBoundary.jsx';
-import { ToastHost } from './components/ToastHost.jsx';
 import { RootNavigator } from './navigation/RootNavigator.jsx';
 import { RuntimeContext } from './runtime/RuntimeContext.js';
 import { darkThemes, lightThemes } from './theme/libraryThemes.js';
@@ -16,8 +15,6 @@ import { darkThemes, lightThemes } from './theme/libraryThemes.js';
 export function App({ runtime }) {
   const isDark = useColorScheme() === 'dark';
   const [isReady, setIsReady] = useState(false);
-  // The launch link may have caused the rendering error, so a retry starts at Home.
-  const [shouldOpenInitialUrl, setShouldOpenInitialUrl] = useState(true);
 
   useEffect(() => {
     runtime.ready.then(() => setIsReady(true));
@@ -40,13 +37,9 @@ export function App({ runtime }) {
             <SafeAreaProvider>
               <PaperProvider theme={themes.paper}>
                 <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-                <ErrorBoundary onError={() => setShouldOpenInitialUrl(false)}>
+                <ErrorBoundary>
                   <ConfirmProvider>
-                    <RootNavigator
-                      theme={themes.navigation}
-                      shouldOpenInitialUrl={shouldOpenInitialUrl}
-                    />
-                    <ToastHost />
+                    <RootNavigator theme={themes.navigation} />
                   </ConfirmProvider>
                 </ErrorBoundary>
               </PaperProvider>

@@ -1,14 +1,24 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { platform, seeder } from './fixture.js';
+import { StyleSheet } from 'react-native';
+import { network, platform, seeder } from './fixture.js';
 
 export const PNG_FILE = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==',
   'base64',
 );
 
-/** Presses the last match, which is the one in a dialog if a dialog is open. */
+const ignoresPresses = ({ props, parent }) =>
+  StyleSheet.flatten(props.style)?.pointerEvents === 'none' ||
+  (parent !== null && ignoresPresses(parent));
+
+/** Presses the last match, which is the one in an open dialog, once its footer is not locked. */
 export async function pressRole(role, name) {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  const element = await waitFor(() => {
+    const match = screen.getAllByRole(role, { name }).at(-1);
+    expect(ignoresPresses(match)).toBe(false);
+    return match;
+  });
+  fireEvent.press(element);
 }
 
 export const pressButton = name => pressRole('button', name);
@@ -23,9 +33,30 @@ export const expectText = async text => expect(await screen.findByText(text)).to
 export const expectNoText = text =>
   waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 
+const readText = node => (typeof node === 'string' ? node : node.children.map(readText).join(''));
+
 /** Lists the visible texts that match `pattern`, in screen order. */
-export const listTexts = pattern =>
-  screen.queryAllByText(pattern).map(element => element.children.join(''));
+export const listTexts = pattern => screen.queryAllByText(pattern).map(readText);
+
+export const expectTexts = (pattern, expectedTexts) =>
+  waitFor(() => expect(listTexts(pattern)).toEqual(expectedTexts));
+
+export const expectValue = (label, text) =>
+  waitFor(() => expect(screen.getByLabelText(label)).toHaveDisplayValue(text));
+
+export const expectLabel = async label =>
+  expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+
+export const expectRequest = pattern =>
+  waitFor(() => expect(network.requests).toContainEqual(expect.stringMatching(pattern)));
+
+/** Waits until the response to `route` ("GET /me") matches `expectedBody`. */
+export const expectResponse = (session, route, expectedBody) =>
+  waitFor(async () => expect(await seeder.callApi(session, route)).toMatchObject(expectedBody));
+
+export const listCalendarEntries = () => [...platform.calendar.entries.values()];
+
+export const listReviewItems = () => seeder.listItems(seeder.moderator, '/review');
 
 export const listCalls = adapterName =>
   platform.calls.filter(({ adapter }) => adapter === adapterName).map(({ detail }) => detail);
@@ -37,8 +68,21 @@ export const expectReminderCount = expectedCount =>
   waitFor(() => expect(listReminders()).toHaveLength(expectedCount));
 
 export async function openSetting(name) {
-  await openTab('Settings');
+  await openTab(/^Settings/);
   await pressButton(name);
+}
+
+/** Presses a button, and then the one with the same name in the confirmation. */
+export async function pressAndConfirm(name) {
+  await pressButton(name);
+  await screen.findByRole('button', { name: 'Cancel' });
+  await pressButton(name);
+}
+
+export async function signOut() {
+  await openTab('Settings');
+  await pressAndConfirm('Sign out');
+  await expectText('Sign in');
 }
 
 export async function selectOption(fieldLabel, optionName) {
@@ -76,9 +120,9 @@ export async function completeSignIn(email = 'rider@example.test') {
 
 /** Presses Submit, and returns the submission as the moderator receives it. */
 export async function submitForReview() {
-  await pressButton('Submit');
-  await expectText('Sent for review');
-  const items = await seeder.listItems(seeder.moderator, '/review');
+  await pressButton(/^Submit/);
+  await expectText(/^Sent for review/);
+  const items = await listReviewItems();
   expect(items).toHaveLength(1);
   return items[0];
 }

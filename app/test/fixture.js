@@ -25,29 +25,47 @@ afterAll(async () => {
   await once(serverProcess, 'exit');
 });
 
+/** Calls a method of startTestServer, and resolves to the server's URL. */
+export async function callServer(methodName) {
+  serverProcess.send(methodName);
+  return (await once(serverProcess, 'message'))[0];
+}
+
+async function stopDevice() {
+  terminateApp();
+  await network?.stop();
+}
+
+/** Empties the server and replaces the device. It runs before each test. */
+export async function resetFixture() {
+  await stopDevice();
+  const serverUrl = await callServer('reset');
+  seeder = await createSeeder(serverUrl);
+  network = await startNetwork(serverUrl);
+  platform = createTestPlatform(network.url);
+}
+
 beforeEach(async () => {
   // Real responses update the store at any time, which React would report as a missing act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   jest.spyOn(console, 'error');
-  serverProcess.send('reset');
-  const [serverUrl] = await once(serverProcess, 'message');
-  seeder = await createSeeder(serverUrl);
-  network = await startNetwork(serverUrl);
-  platform = createTestPlatform(network.url);
+  await resetFixture();
 });
 
 afterEach(async () => {
   const loggedErrors = console.error.mock.calls;
-  terminateApp();
-  await network.stop();
+  await stopDevice();
   console.error.mockRestore();
   Date.now.mockRestore?.();
   expect(loggedErrors).toEqual([]);
 });
 
 /** Leaves the device as a sign-in with `session` would. */
-export function storeSession(session) {
-  platform.storage.values.session = JSON.stringify({ ...session, expiredUserId: null });
+export function storeSession({ token, user }) {
+  Object.assign(platform.storage.values, {
+    token: JSON.stringify(token),
+    user: JSON.stringify(user),
+  });
   return platform.notifications.requestPermission();
 }
 
@@ -60,7 +78,18 @@ export async function launchApp({ session, link } = {}) {
 }
 
 /** Waits until the app has the server's account data and has updated the device. */
-export const synchronizeApp = () => act(() => runtime.synchronize());
+export const synchronizeApp = () => act(() => runtime.synchronizeDevice());
+
+export async function launchSynchronized(options) {
+  await launchApp(options);
+  await synchronizeApp();
+}
+
+/** Restarts the app without a network, and waits until it has noticed that. */
+export function relaunchOffline(options) {
+  network.disconnect();
+  return launchSynchronized(options);
+}
 
 export const enterForeground = () => act(() => platform.lifecycle.enterForeground());
 
@@ -76,4 +105,10 @@ export async function publishAttendedEvent(fields) {
   const session = await seeder.signIn();
   await seeder.attendEvent(session, event);
   return { event, session };
+}
+
+/** Publishes an organizer and returns it with the session of a `member`. */
+export async function publishManagedOrganizer(fields) {
+  const organizer = await seeder.publishOrganizer(fields);
+  return { organizer, member: await seeder.signInContributor({ organizerId: organizer.id }) };
 }

@@ -3,7 +3,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { createFakePlatform } from '../../dev/standIns/createFakePlatform.js';
 import { App } from '../src/App.jsx';
-import { baseApi } from '../src/data/api/baseApi.js';
+import { api } from '../src/data/api/api.js';
 import { createRuntime } from '../src/runtime/createRuntime.js';
 
 const runtimes = [];
@@ -16,10 +16,21 @@ export const createTestPlatform = apiUrl => ({
   WebView: View,
 });
 
+/** Returns `adapter`, with methods that never resolve or take effect once `signal` is aborted. */
+const stopOnAbort = (adapter, signal) =>
+  new Proxy(adapter, {
+    get: (target, name) => (signal.aborted ? () => new Promise(() => {}) : target[name]),
+  });
+
 /** Creates a runtime without a UI, as the background task does. */
 export function startRuntime(platform) {
-  const runtime = createRuntime(platform);
   const controller = new AbortController();
+  const runtime = createRuntime({
+    ...platform,
+    storage: stopOnAbort(platform.storage, controller.signal),
+    notifications: stopOnAbort(platform.notifications, controller.signal),
+    calendar: stopOnAbort(platform.calendar, controller.signal),
+  });
   runtime.httpClient.defaults.signal = controller.signal;
   runtimes.push({ ...runtime, controller });
   return runtime;
@@ -33,13 +44,13 @@ export async function renderApp(platform) {
   return runtime;
 }
 
-/** Stops the requests and timers of every runtime, as the end of the app's process would. */
+/** Stops the requests, timers and writes of every runtime, as the end of the app's process would. */
 export function terminateApp() {
   for (const { unmount, controller, pushGateway, store } of runtimes.splice(0)) {
     unmount?.();
     controller.abort();
     pushGateway.stopDelivery();
-    const resetApi = () => store.dispatch(baseApi.util.resetApiState());
+    const resetApi = () => store.dispatch(api.util.resetApiState());
     resetApi();
     // Each request that the reset aborts starts a 60 s timer, which would keep Jest running.
     setImmediate(resetApi);

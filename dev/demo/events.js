@@ -8,12 +8,13 @@ const buildCupRound = round => ({
     et: `Merevaigu karikas, ${round}. etapp`,
   },
   info: {
-    en: 'The paddock opens the evening before at 18:00.\nTechnical inspection starts at 08:00.\nTransponders can be rented at the race office.',
+    en: 'The paddock opens the evening before at 18:00.\nTechnical inspection starts at 08:00.\nTransponders can be rented at the race office.\nRegulations: https://daugava-moto.example/rules',
     lt: 'Dalyvių parkas atidaromas išvakarėse 18:00.\nTechninė komisija pradeda darbą 08:00.\nDaviklius galima išsinuomoti sekretoriate.',
   },
   type: 'race',
   organizer: 'daugava',
   priceAmount: 165,
+  isMinimumPrice: true,
   isCupRound: true,
 });
 
@@ -68,16 +69,30 @@ export const DEMO_EVENTS = [
     hasGallery: true,
   },
   { ...buildPitBikeRound(2), track: 'Kandavas kartodroms', days: [0, 1], hasLivestream: true },
-  { ...EVENING_SESSION, days: [4, 4] },
+  { ...EVENING_SESSION, days: [4, 4], additionalDays: [11, 18, 25, 39, 46, 53] },
   {
     ...buildCupRound(3),
     track: 'Porsche Ring',
     days: [6, 8],
+    deadlineDay: 3,
+    changeNote: 'The gate opens at 07:00.',
     isAttended: true,
     hasLivestream: true,
   },
   { ...OPEN_DAY, days: [7, 7], isAttended: true },
-  { ...BEGINNERS_DAY, days: [16, 16] },
+  { ...BEGINNERS_DAY, days: [16, 16], deadlineDay: 12 },
+  {
+    ...buildCupRound(6),
+    title: {
+      en: 'Amber Endurance',
+      lv: 'Dzintara izturības brauciens',
+      lt: 'Gintaro ištvermės lenktynės',
+    },
+    track: 'Biķernieku trase',
+    days: [20, 20],
+    isAttended: true,
+    postponementReason: 'We are waiting for the track licence.',
+  },
   {
     ...OPEN_DAY,
     title: { en: 'Two days in Poznań', lt: 'Dvi dienos Poznanėje' },

@@ -1,5 +1,5 @@
 import { getYear, toInstant } from '@amberlap/shared';
-import { getRelativeDate } from '../builders.js';
+import { buildRelativeSchedule, getRelativeDate } from '../builders.js';
 import { TEST_LOGINS } from '../testLogins.js';
 import { DEMO_EVENTS } from './events.js';
 import { renderDemoLogo, renderDemoPhoto } from './images.js';
@@ -41,13 +41,8 @@ async function insertMedia(seeder, eventId, { hasGallery, hasLivestream }) {
 }
 
 async function insertEvent(seeder, demoEvent, organizer, attendees) {
-  const {
-    days,
-    movedToDays,
-    times = ['09:00', '18:00'],
-    isCupRound,
-    cancellationReason,
-  } = demoEvent;
+  const { days, movedToDays, additionalDays, deadlineDay, times = ['09:00', '18:00'] } = demoEvent;
+  const { isCupRound, changeNote, cancellationReason, postponementReason } = demoEvent;
   const track = seeder.getTrack(demoEvent.track);
   const cup = isCupRound && (await findOrCreateCup(seeder, getYear(getRelativeDate(days[0]))));
   // Past events cannot be attended, so they are published for tomorrow and then moved.
@@ -58,6 +53,8 @@ async function insertEvent(seeder, demoEvent, organizer, attendees) {
     classes: ['1000cc', '600cc'],
     ...demoEvent,
     ...buildTrackSchedule(isPast ? [1, 1] : days, times, track),
+    additionalDates: additionalDays?.map(getRelativeDate),
+    registrationDeadline: deadlineDay && getRelativeDate(deadlineDay),
     trackId: track.id,
     organizerId: organizer.id,
     championshipIds: cup ? [cup.id] : [],
@@ -66,6 +63,8 @@ async function insertEvent(seeder, demoEvent, organizer, attendees) {
   await Promise.all(attendees.map(session => seeder.attendEvent(session, event)));
   await insertMedia(seeder, event.id, demoEvent);
   if (finalDays) await seeder.editEvent(event, buildTrackSchedule(finalDays, times, track));
+  if (changeNote) await seeder.editEvent(event, { changeNote });
+  if (postponementReason) await seeder.postponeEvent(event, postponementReason);
   if (cancellationReason) await seeder.cancelEvent(event, cancellationReason);
   return event;
 }
@@ -95,7 +94,13 @@ async function insertSubmissions(seeder, { organizer, event, applicant }) {
     'The track closes at 21:00. Check the times.',
   );
   await submitEvent('Season closing ride', { type: 'training', isDraft: true });
-  await seeder.callApi(member, `PUT /events/${event.id}`, { ...event, priceAmount: 180 });
+  await submitEvent('Morning track session', {
+    type: 'training',
+    ...buildRelativeSchedule(11),
+    additionalDates: [18, 25, 32].map(getRelativeDate),
+  });
+  const info = { ...event.info, en: event.info.en.replace('08:00', '07:30') };
+  await seeder.submitEventEdit(member, event, { info, priceAmount: 180 });
   await seeder.callApi(member, `PUT /organizers/${organizerId}`, {
     ...organizer,
     email: 'office@daugava-moto.example',
@@ -138,6 +143,7 @@ export async function insertDemoData(seeder) {
     events.push(await insertEvent(seeder, demoEvent, organizers[demoEvent.organizer], attendees));
   }
   await seeder.callApi(testRider, 'PATCH /me', { notifyPrefs: { changes: true } });
+  await seeder.followOrganizer(testRider, organizers.zaibo.id);
   await insertLapTimes(seeder, riders.toSpliced(2, 0, testRider));
   await insertSubmissions(seeder, {
     organizer: organizers.daugava,

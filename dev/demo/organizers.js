@@ -12,6 +12,15 @@ export const DEMO_ORGANIZERS = {
     phone: '+371 21 234 567',
     email: 'info@daugava-moto.example',
     website: 'daugava-moto.example',
+    contacts: [
+      { role: 'raceDirector', phone: '+371 21 234 568' },
+      {
+        role: 'entries',
+        name: 'Race office',
+        phone: '+371 21 234 569',
+        email: 'entries@daugava-moto.example',
+      },
+    ],
     socials: [
       'facebook.com/',
       'instagram.com/',

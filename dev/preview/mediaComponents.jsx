@@ -1,26 +1,32 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 
 const FILL = { position: 'absolute', width: '100%', height: '100%', border: 0 };
 const CLIP = { overflow: 'hidden' };
 
 // An <img> cannot send headers, so the file is fetched.
-export function Image({ uri, headers, contentFit, style, accessibilityLabel = '' }) {
+export function Image({ uri, headers, contentFit, style, accessibilityLabel = '', onError }) {
   const [objectUrl, setObjectUrl] = useState(null);
+  const reportError = useEffectEvent(() => onError?.());
 
   useEffect(() => {
     const controller = new AbortController();
     fetch(uri, { headers, signal: controller.signal })
       .then(response => response.blob())
       .then(blob => setObjectUrl(URL.createObjectURL(blob)))
-      .catch(() => setObjectUrl(null));
+      .catch(() => controller.signal.aborted || reportError());
     return () => controller.abort();
   }, [uri, headers]);
 
   return (
     <View style={[CLIP, style]}>
       {objectUrl && (
-        <img src={objectUrl} alt={accessibilityLabel} style={{ ...FILL, objectFit: contentFit }} />
+        <img
+          src={objectUrl}
+          alt={accessibilityLabel}
+          onError={onError}
+          style={{ ...FILL, objectFit: contentFit }}
+        />
       )}
     </View>
   );

@@ -18,11 +18,11 @@ async function cropToSquare(file) {
   return canvas.convertToBlob();
 }
 
-/** Picks a file in the browser's dialog. A square crop takes the centre. */
-export async function pickImage({ isSquare }) {
+/** Picks a file in the browser's dialog. A JPEG logo is cropped to its centre. */
+export async function pickImage({ isLogo }) {
   const file = await chooseFile();
   if (!file) return { status: 'cancelled' };
 
-  const formPart = isSquare ? await cropToSquare(file) : file;
+  const formPart = isLogo && file.type === 'image/jpeg' ? await cropToSquare(file) : file;
   return { status: 'picked', uri: URL.createObjectURL(formPart), formPart };
 }

@@ -40,6 +40,10 @@ export function createFakeCalendar(logCall) {
       writeEntry(entryId, entry);
       return true;
     },
+    async deleteEntry(entryId) {
+      logCall('calendar', `delete ${entryId}`);
+      return entries.delete(entryId);
+    },
   };
   return calendar;
 }

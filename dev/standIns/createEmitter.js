@@ -3,7 +3,7 @@ export function createEmitter() {
   return {
     hasListeners: () => listeners.size > 0,
     emit: value => Promise.all([...listeners].map(listener => listener(value))),
-    subscribe(listener) {
+    addListener(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },

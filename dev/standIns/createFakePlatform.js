@@ -12,7 +12,7 @@ function createFakeLinks(logCall) {
     hasHandler: true,
     supportsWebcal: true,
     receiveUrl: urls.emit,
-    onUrl: urls.subscribe,
+    onUrl: urls.addListener,
     getInitialUrl: async () => links.initialUrl,
     async openUrl(url) {
       if (!links.hasHandler) throw new Error(`no app handles ${url}`);
@@ -45,15 +45,15 @@ export function createFakePlatform(apiUrl) {
   };
   const imagePicker = {
     result: { status: 'cancelled' },
-    async pickImage({ isSquare }) {
-      logCall('imagePicker', isSquare ? 'square crop' : 'free crop');
+    async pickImage({ isLogo }) {
+      logCall('imagePicker', isLogo ? 'logo' : 'photo');
       return imagePicker.result;
     },
   };
 
   return {
     calls,
-    onCall: callEvents.subscribe,
+    onCall: callEvents.addListener,
     pushGateway,
 
     apiUrl,
@@ -67,7 +67,7 @@ export function createFakePlatform(apiUrl) {
     createPushGateway: () => pushGateway,
     lifecycle: {
       isActive: () => true,
-      onForeground: foregroundEvents.subscribe,
+      onForeground: foregroundEvents.addListener,
       enterForeground: foregroundEvents.emit,
     },
     splashScreen: { hide: async () => logCall('splashScreen', 'hide') },

@@ -10,5 +10,5 @@ export function createFakeMailer() {
     await mailEvents.emit(message);
   }
 
-  return { messages, onMail: mailEvents.subscribe, sendMail, sendQueuedMail: sendMail };
+  return { messages, onMail: mailEvents.addListener, sendMail, sendQueuedMail: sendMail };
 }

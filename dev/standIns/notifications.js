@@ -58,7 +58,7 @@ export function createFakeNotifications(logCall) {
 
     onPress(listener) {
       undeliveredPresses.splice(0).forEach(eventId => listener(eventId));
-      return presses.subscribe(listener);
+      return presses.addListener(listener);
     },
   };
 }

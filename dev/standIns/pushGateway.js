@@ -13,7 +13,7 @@ export function createFakePushGateway(logCall) {
       if (gateway.isRegistered) await batches.emit(messages);
     },
 
-    onMessage: batches.subscribe,
+    onMessage: batches.addListener,
     // sendMessages delivers at once, so nothing is ever pending.
     fetchMessages: async () => {},
     unregister: async () => gateway.stopDelivery(),

@@ -1,4 +1,5 @@
-const ANDROID_TOTAL_LIMIT = 6 * 1024 * 1024;
+// AsyncStorage_db_size_in_MB in app/android/gradle.properties.
+const ANDROID_TOTAL_LIMIT = 64 * 1024 * 1024;
 const ANDROID_READ_LIMIT = 2 * 1024 * 1024;
 
 const countBytes = text => new TextEncoder().encode(text).length;

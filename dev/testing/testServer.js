@@ -4,7 +4,6 @@ import { join } from 'node:path';
 import { createLogger } from '../../server/src/logger.js';
 import { createTemporaryDatabase } from '../databases.js';
 import { startDevServer } from '../server.js';
-import { TEST_LOGINS } from '../testLogins.js';
 
 // Each table precedes those that it refers to.
 const TABLES = [

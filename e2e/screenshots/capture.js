@@ -2,6 +2,7 @@
 // pattern that selects screens by name.
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
+import { getEventState } from '@amberlap/shared';
 import { expect } from '@playwright/test';
 import { insertDemoData } from '../../dev/demo/insertDemoData.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
@@ -9,6 +10,7 @@ import { test } from '../support/fixtures.js';
 import { listScreens } from './screens.js';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../build/screenshots', import.meta.url));
+const LONG_SCREEN_HEIGHT = 1900;
 const SCREEN_PATTERN = new RegExp(process.env.SCREENS ?? '');
 
 async function loadTranslator(locale) {
@@ -25,7 +27,10 @@ async function findDemoLinks(seeder, apiUrl) {
   return {
     upcomingEvent: findEventLink(event => event.title.en === 'Amber Cup, round 3'),
     pastEvent: findEventLink(event => event.photoCount > 0),
-    cancelledEvent: findEventLink(event => event.status === 'cancelled'),
+    seriesEvent: findEventLink(event => event.seriesId),
+    cancelledEvent: findEventLink(event => getEventState(event).name === 'cancelled'),
+    postponedEvent: findEventLink(event => event.isPostponed),
+    site: apiUrl,
     organizer: findOrganizerLink(organizer => organizer.phone),
     emptyOrganizer: findOrganizerLink(organizer => !organizer.country),
   };
@@ -51,15 +56,14 @@ test('capture every screen', async ({ server, seeder, openPhone, locale }, { pro
     sessions[login] = await seeder.signIn({ email });
 
   const screens = Object.entries(listScreens(await loadTranslator(locale), links));
-  for (const [name, { login, link, pageUrl, isOffline, steps = [] }] of screens) {
+  for (const [name, { login, link, pageUrl, isOffline, isLong, steps = [] }] of screens) {
     if (!SCREEN_PATTERN.test(name)) continue;
 
     const { page, getByRole } = await openPhone({ session: sessions[login], link });
+    if (isLong) await page.setViewportSize({ ...page.viewportSize(), height: LONG_SCREEN_HEIGHT });
     if (pageUrl) await page.goto(pageUrl);
-    if (isOffline) {
-      await waitUntilStable(page);
-      await page.context().setOffline(true);
-    }
+    await waitUntilStable(page);
+    if (isOffline) await page.context().setOffline(true);
     for (const [role, controlName, text] of steps) {
       const control = getByRole(role, controlName);
       await (text ? control.fill(text) : control.click());

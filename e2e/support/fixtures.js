@@ -25,11 +25,11 @@ export const test = baseTest.extend({
     const pageErrors = [];
 
     await provide(async ({ session, link = '' } = {}) => {
-      const value = JSON.stringify({ token: null, user: null, expiredUserId: null, ...session });
-      const storageState = {
-        cookies: [],
-        origins: [{ origin, localStorage: [{ name: 'session', value }] }],
-      };
+      const localStorage = Object.entries(session ?? {}).map(([name, value]) => ({
+        name,
+        value: JSON.stringify(value),
+      }));
+      const storageState = { cookies: [], origins: [{ origin, localStorage }] };
       const page = await browser.newPage({ storageState });
       page.on('pageerror', error => pageErrors.push(error));
       await page.goto(`${origin}/?${new URLSearchParams({ apiUrl: server.apiUrl, link })}`);

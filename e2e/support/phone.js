@@ -12,6 +12,18 @@ export function createPhone(page) {
     openTab: name => getByRole('tab', name).click(),
     fillField: (name, text) => getByRole('textbox', name).fill(text),
 
+    async openSetting(name) {
+      await phone.openTab(/^Settings/);
+      await phone.pressButton(new RegExp(`^${name}`));
+    },
+
+    /** Opens the stand-in picker with the button `name`, and confirms `date`. */
+    async pickDate(name, date) {
+      await phone.pressButton(name);
+      await phone.fillField('YYYY-MM-DD', date);
+      await phone.pressButton('Done');
+    },
+
     /** Completes the open Sign In screen with the code from the panel's mail list. */
     async signIn(email) {
       await phone.fillField('Email', email);

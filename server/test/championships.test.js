@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, test } from 'vitest';
 import { createClient, expectError, seeder } from './support/fixture.js';
 
 let moderator;

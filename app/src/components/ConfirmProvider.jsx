@@ -8,7 +8,7 @@ import { OverflowView } from './layout/OverflowView.jsx';
 
 const ConfirmContext = createContext(null);
 
-/** Returns `confirmAction({ title, message, confirmLabel })`, which resolves to a boolean. */
+/** Returns `confirmAction({ title, message, confirmLabel, variant? })`, which resolves to a boolean. */
 export const useConfirmation = () => useContext(ConfirmContext);
 
 export function ConfirmProvider({ children }) {
@@ -36,7 +36,7 @@ export function ConfirmProvider({ children }) {
             <>
               <PillButton label={t('common.cancel')} onPress={() => closeDialog(false)} />
               <PillButton
-                variant="danger"
+                variant={request.variant ?? 'danger'}
                 label={request.confirmLabel}
                 onPress={() => closeDialog(true)}
               />

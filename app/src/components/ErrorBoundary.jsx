@@ -26,10 +26,6 @@ export class ErrorBoundary extends Component {
     return { hasError: true };
   }
 
-  componentDidCatch() {
-    this.props.onError();
-  }
-
   render() {
     if (!this.state.hasError) return this.props.children;
     return <CrashScreen onRetry={() => this.setState({ hasError: false })} />;

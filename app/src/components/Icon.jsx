@@ -1,4 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useColors } from '../theme/index.js';
 import { BRAND_PATHS } from './brandPaths.js';
@@ -10,9 +11,11 @@ export function Icon({ name, size = 24, color = 'text' }) {
   if (name in BRAND_PATHS) {
     // The view box adds the padding that the font's glyphs have.
     return (
-      <Svg width={size} height={size} viewBox="-3 -3 30 30" aria-hidden>
-        <Path d={BRAND_PATHS[name]} fill={colors[color]} />
-      </Svg>
+      <View aria-hidden>
+        <Svg width={size} height={size} viewBox="-3 -3 30 30">
+          <Path d={BRAND_PATHS[name]} fill={colors[color]} />
+        </Svg>
+      </View>
     );
   }
   return <MaterialDesignIcons name={name} size={size} color={colors[color]} aria-hidden />;

@@ -19,6 +19,7 @@ export function InfoRow({
   action,
   onPress,
   children,
+  ...touchableProps
 }) {
   const styles = useStyles();
 
@@ -46,7 +47,7 @@ export function InfoRow({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable role={role} onPress={onPress} style={styles.content}>
+        <Touchable role={role} onPress={onPress} style={styles.content} {...touchableProps}>
           {content}
           {action ? null : <Icon name={trailingIcon} color="textSecondary" />}
         </Touchable>

@@ -2,14 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectUserId } from '../data/slices/session.js';
-import { createStyleHook, radii, spacing } from '../theme/index.js';
+import { selectHiddenRiderIds } from '../data/slices/settings.js';
+import { createStyleHook, radii, sizes, spacing } from '../theme/index.js';
 import { AppText } from './AppText.jsx';
+import { RiderMenu } from './RiderMenu.jsx';
 
-/** A ranked rider. The row of the signed-in user is marked. */
-export function LeaderboardRow({ rank, rider, detail, value, action }) {
+/** A ranked rider. The row of the signed-in user is marked. `track` is set for a lap time. */
+export function LeaderboardRow({ rank, rider, track, detail, value }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOwnRow = useSelector(selectUserId) === rider.userId;
+  const isHidden = useSelector(selectHiddenRiderIds).includes(rider.userId);
+
+  if (isHidden && !isOwnRow) return null;
 
   return (
     <View style={[styles.row, isOwnRow && styles.ownRow]}>
@@ -31,7 +36,7 @@ export function LeaderboardRow({ rank, rider, detail, value, action }) {
           {value}
         </AppText>
       </View>
-      {action}
+      {!isOwnRow && <RiderMenu rider={rider} track={track} value={value} />}
     </View>
   );
 }
@@ -44,13 +49,14 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.row,
     backgroundColor: colors.surface,
   },
-  ownRow: { backgroundColor: colors.warningContainer },
+  ownRow: { paddingRight: sizes.control, backgroundColor: colors.warningContainer },
   content: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
+    paddingRight: 0,
   },
   rank: { minWidth: 28, textAlign: 'center' },
   rider: { flex: 1 },

@@ -1,15 +1,15 @@
-import { getDisplayHost } from '@amberlap/shared';
+import { getLinkLabel } from '@amberlap/shared';
 import { useDispatch } from 'react-redux';
 import { openLink } from '../services/links.js';
 import { InfoRow } from './InfoRow.jsx';
 
-/** An InfoRow that opens `url` in another app. */
-export function LinkRow({ url, ...rowProps }) {
+/** An InfoRow that opens `url` in another app. `allUrls` are the links that it is listed with. */
+export function LinkRow({ url, allUrls = [], ...rowProps }) {
   const dispatch = useDispatch();
   return (
     <InfoRow
       role="link"
-      subtitle={getDisplayHost(url)}
+      subtitle={getLinkLabel(url, allUrls)}
       trailingIcon="open-in-new"
       onPress={() => dispatch(openLink(url))}
       {...rowProps}

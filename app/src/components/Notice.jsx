@@ -12,7 +12,6 @@ export function Notice({ tone = 'neutral', icon = 'information-outline', title, 
     <View
       accessible
       role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} size={20} color={foreground} />

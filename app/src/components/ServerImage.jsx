@@ -5,7 +5,7 @@ import { selectToken } from '../data/slices/session.js';
 import { usePlatform } from '../runtime/RuntimeContext.js';
 
 /** Shows an uploaded file. One that `isUnpublished` is requested with the session token. */
-export function ServerImage({ path, isUnpublished, contentFit = 'cover', label, style }) {
+export function ServerImage({ path, isUnpublished, contentFit = 'cover', label, style, onError }) {
   const { apiUrl, Image } = usePlatform();
   const token = useSelector(selectToken);
   const headers = useMemo(
@@ -20,6 +20,7 @@ export function ServerImage({ path, isUnpublished, contentFit = 'cover', label, 
       contentFit={contentFit}
       accessibilityLabel={label}
       style={style}
+      onError={onError}
     />
   );
 }

@@ -1,8 +1,11 @@
 // Actions that several slices handle.
 import { createAction } from '@reduxjs/toolkit';
 
-/** The payload has the valid values of PERSISTED_VALUES, and `queryCache`. */
+/** The payload is the result of readStoredState, and `restoredAt`. */
 export const stateRestored = createAction('stateRestored');
 
-/** Clears private data. The payload is `{ isExpired }`. */
-export const sessionEnded = createAction('sessionEnded');
+/** Removes the account's data at sign-out, and before another account's sign-in. */
+export const accountCleared = createAction('accountCleared');
+
+/** The server accepted a queued write. The payload is `{ kind, key, value, result }`. */
+export const writeConfirmed = createAction('writeConfirmed');

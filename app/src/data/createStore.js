@@ -1,23 +1,29 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
-import { baseApi } from './api/baseApi.js';
+import { api } from './api/api.js';
 import { attendanceSlice } from './slices/attendance.js';
-import { calendarEntriesSlice } from './slices/calendarEntries.js';
+import { attendeeCountsSlice } from './slices/attendeeCounts.js';
+import { calendarLinksSlice } from './slices/calendarLinks.js';
+import { catalogSlice } from './slices/catalog.js';
 import { clockSlice } from './slices/clock.js';
 import { connectionSlice } from './slices/connection.js';
+import { footerLockSlice } from './slices/footerLock.js';
 import { notificationsSlice } from './slices/notifications.js';
-import { queryCacheSlice } from './slices/queryCache.js';
+import { pendingWritesSlice } from './slices/pendingWrites.js';
 import { sessionSlice } from './slices/session.js';
 import { settingsSlice } from './slices/settings.js';
 import { toastSlice } from './slices/toast.js';
 
 const reducer = combineSlices(
-  baseApi,
+  api,
   attendanceSlice,
-  calendarEntriesSlice,
+  attendeeCountsSlice,
+  calendarLinksSlice,
+  catalogSlice,
   clockSlice,
   connectionSlice,
+  footerLockSlice,
   notificationsSlice,
-  queryCacheSlice,
+  pendingWritesSlice,
   sessionSlice,
   settingsSlice,
   toastSlice,
@@ -30,11 +36,10 @@ export const createStore = dependencies =>
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: dependencies },
-        // Both checks traverse every cached list on each action. Uploads and toast actions also
-        // carry values that are not serializable.
+        // Both checks would traverse the whole catalog on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware),
+      }).concat(api.middleware),
     // The default waits for an animation frame, which the background task does not get.
     enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });

@@ -15,7 +15,7 @@ export const buildAuthorizationHeaders = token => ({ Authorization: `Bearer ${to
 const isHtml = response => /html/.test(response.headers['content-type']);
 
 function isConnectionFailure({ config, response }) {
-  // Android reports an unreadable file as a network error, so a failed upload proves nothing.
+  // Android reports an unreadable file as a network error, so a FormData request does not count.
   if (!response) return !(config?.data instanceof FormData);
   return config.method === 'get' && OFFLINE_STATUSES.includes(response.status);
 }
@@ -47,4 +47,18 @@ export function connectHttpClient(httpClient, store, onSessionExpired) {
     if (isCurrentSession && error.response?.data?.code === 'UNAUTHENTICATED') onSessionExpired();
     throw error;
   });
+}
+
+/**
+ * Sends an axios request. Resolves to `{ data }`, parsed with `schema`, or to `{ error }`, which has
+ * the `status` and the fields of the API's error response. Without a response, `status` is undefined.
+ */
+export async function sendRequest(httpClient, { schema, ...config }) {
+  try {
+    const response = await httpClient.request(config);
+    return { data: schema ? schema.parse(response.data) : null };
+  } catch ({ response }) {
+    const isApiError = response?.data?.code !== undefined;
+    return { error: { ...(isApiError && response.data), status: response?.status } };
+  }
 }

@@ -1,34 +1,31 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { expectNoText, expectText, openSetting, openTab, pressButton } from '../../test/actions.js';
+import {
+  expectLabel,
+  expectNoText,
+  expectText,
+  listTexts,
+  openSetting,
+  openTab,
+  pressButton,
+} from '../../test/actions.js';
 import {
   enterForeground,
   launchApp,
+  launchSynchronized,
   network,
-  platform,
   publishAttendedEvent,
+  relaunchOffline,
   seeder,
   setDeviceTime,
   synchronizeApp,
 } from '../../test/fixture.js';
-import { terminateApp } from '../../test/renderApp.jsx';
-
-async function launchOnline(options) {
-  await launchApp(options);
-  await expectText('Round 1');
-  await synchronizeApp();
-}
-
-async function relaunchOffline(options) {
-  network.disconnect();
-  await launchApp(options);
-  await expectText(/^Offline/);
-}
 
 test('offline, Home shows the cached events with the banner, and Attend is disabled', async () => {
   await seeder.publishEvent();
-  await launchOnline({ session: await seeder.signIn() });
+  await launchSynchronized({ session: await seeder.signIn() });
   await relaunchOffline();
 
+  await expectText('Offline');
   const attendButton = screen.getByRole('checkbox', { name: 'Attend: Round 1' });
   fireEvent.press(attendButton);
 
@@ -39,42 +36,62 @@ test('offline, Home shows the cached events with the banner, and Attend is disab
 
 test('the cached list shows before any response', async () => {
   await seeder.publishEvent();
-  await launchOnline();
+  await launchSynchronized();
   network.holdResponses(/./);
   await launchApp();
   expect(screen.getByText('Round 1')).toBeOnTheScreen();
 });
 
-test('the banner gives the age of the data', async () => {
-  await seeder.publishEvent();
-  await launchOnline();
-  terminateApp();
-  setDeviceTime(Date.now() + 2 * 60 * 60_000);
+test('the banner gives the age of the last successful synchronization', async () => {
+  await launchSynchronized();
+  network.replaceResponses(/^GET \/catalog/, { status: 500 });
+  setDeviceTime(Date.now() + 14 * 60_000);
+  await synchronizeApp();
+
+  setDeviceTime(Date.now() + 14 * 60_000);
   await relaunchOffline();
-  await expectText('Offline · updated 2 hours ago');
+
+  await expectText('Offline · updated 28 minutes ago');
 });
 
-test('an event that was only seen in a list opens offline', async () => {
-  await seeder.publishEvent({ priceAmount: 165 });
-  await launchOnline();
-  await relaunchOffline();
-  await pressButton(/^Round 1/);
-  await expectText('€165');
+describe('offline after seeing only Home', () => {
+  beforeEach(async () => {
+    const contacts = [{ role: 'timing', phone: '+371 21 234 567' }];
+    const { id: organizerId } = await seeder.publishOrganizer({ contacts });
+    await seeder.publishEvent({ organizerId, info: { en: 'Paddock opens at 08:00' } });
+    await launchSynchronized();
+    await relaunchOffline();
+    await pressButton(/^Round 1/);
+  });
+
+  test('an event has its official information', () => expectText('Paddock opens at 08:00'));
+
+  test('an event says that its media is missing', () =>
+    expectText("Photos, results and videos couldn't be loaded"));
+
+  test('its organizer has the contacts', async () => {
+    await pressButton('Daugava Moto Club');
+    await openTab('Contacts');
+    await expectText('+371 21 234 567');
+  });
+
+  test('its track has the map', async () => {
+    await pressButton('Biķernieku trase');
+    await expectLabel('Map: Biķernieku trase');
+  });
 });
 
-test('an attended event opens offline from My Events with its full page', async () => {
-  const { session } = await publishAttendedEvent({ info: { en: 'Paddock opens at 08:00' } });
-  await launchOnline({ session });
+test('My Events lists the attended events offline', async () => {
+  await launchSynchronized(await publishAttendedEvent());
   await relaunchOffline();
   await openTab('My Events');
-  await pressButton(/^Round 1/);
-  await expectText('Paddock opens at 08:00');
+  await expectText('Round 1');
 });
 
-test('a cached page does not hide a cancellation that the attendance list has', async () => {
+test('a page that was opened before a cancellation shows the cancellation offline', async () => {
   const { event, session } = await publishAttendedEvent();
   const link = `events/${event.id}`;
-  await launchOnline({ session, link });
+  await launchSynchronized({ session, link });
   await seeder.cancelEvent(event, 'Flooded paddock');
   await synchronizeApp();
   await relaunchOffline({ link });
@@ -103,7 +120,7 @@ test.each([
   ['the 10 s timeout', () => network.holdResponses(/./)],
 ])('%s shows the banner and keeps the cached list', async (description, breakNetwork) => {
   await seeder.publishEvent();
-  await launchOnline();
+  await launchSynchronized();
   breakNetwork();
   await enterForeground();
   await expectText(/^Offline/);
@@ -123,14 +140,22 @@ test("a captive portal's HTML is not taken for a successful write", async () => 
 });
 
 test.each([
-  ['truncated', text => text.slice(0, -9)],
-  ['of another shape', text => text.replace('"classes":["600cc"]', '"classes":7')],
-])('a cache entry that is %s is a cache miss', async (description, corruptText) => {
+  ['500', { status: 500 }],
+  ['429', { status: 429 }],
+  ['an HTML 403', { status: 403, contentType: 'text/html', body: '<h1>Blocked</h1>' }],
+])('after %s, the stored events stay with a notice', async (description, response) => {
   await seeder.publishEvent();
-  await launchOnline();
-  const { values } = platform.storage;
-  const key = Object.keys(values).find(name => name.includes('getEvents'));
-  values[key] = corruptText(values[key]);
-  await relaunchOffline();
-  await expectText("You're offline");
+  await launchSynchronized();
+  network.replaceResponses(/^GET \/catalog/, response);
+  await synchronizeApp();
+  expect(listTexts(/^(Couldn't|Round)/)).toEqual(["Couldn't update", 'Round 1']);
+});
+
+test('the notice ends with the next successful synchronization', async () => {
+  await launchSynchronized();
+  network.replaceResponses(/./, { status: 500 });
+  await synchronizeApp();
+  network.restore();
+  await synchronizeApp();
+  expect(screen.queryByText("Couldn't update")).toBeNull();
 });

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { useRuntime } from '../runtime/RuntimeContext.js';
 
-/** A refresh that the user asks for: it refetches `query` and also retries the connection. */
+/** A refresh that the user asks for: it refetches `query` and synchronizes. */
 export function useRefresh(query) {
-  const { synchronize } = useRuntime();
+  const { synchronizeDevice } = useRuntime();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh() {
+  async function refreshScreen() {
     setIsRefreshing(true);
-    await Promise.all([query.refetch(), synchronize()]);
+    await Promise.all([query.refetch?.(), synchronizeDevice({ includesPastCounts: true })]);
     setIsRefreshing(false);
   }
 
-  return { isRefreshing, refresh };
+  return { isRefreshing, refreshScreen };
 }

@@ -1,11 +1,12 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { usePlatform } from '../runtime/RuntimeContext.js';
+import { useRuntime } from '../runtime/RuntimeContext.js';
 import { parseDeepLink } from './parseDeepLink.js';
 
 /** Opens links and pressed notifications above the current screen, which is Home at a cold start. */
-export function useExternalNavigation(navigationRef, { isReady, shouldOpenInitialUrl }) {
-  const { links, notifications } = usePlatform();
+export function useExternalNavigation(navigationRef, isReady) {
+  const { platform, handledLaunchUrls } = useRuntime();
+  const { links, notifications } = platform;
 
   useEffect(() => {
     if (!isReady) return undefined;
@@ -17,7 +18,10 @@ export function useExternalNavigation(navigationRef, { isReady, shouldOpenInitia
       if (route) pushRoute(route.name, route.params);
     }
 
-    if (shouldOpenInitialUrl) links.getInitialUrl().then(openUrl);
+    links.getInitialUrl().then(url => {
+      if (!handledLaunchUrls.has(url)) openUrl(url);
+      handledLaunchUrls.add(url);
+    });
     const unsubscribeLinks = links.onUrl(openUrl);
     const unsubscribePresses = notifications.onPress(
       eventId => eventId && pushRoute('Event', { eventId }),
@@ -26,5 +30,5 @@ export function useExternalNavigation(navigationRef, { isReady, shouldOpenInitia
       unsubscribeLinks();
       unsubscribePresses();
     };
-  }, [isReady, shouldOpenInitialUrl, links, notifications, navigationRef]);
+  }, [isReady, handledLaunchUrls, links, notifications, navigationRef]);
 }

@@ -1,6 +1,6 @@
 import { Image as ExpoImage } from 'expo-image';
 
-export function Image({ uri, headers, contentFit, style, accessibilityLabel }) {
+export function Image({ uri, headers, contentFit, style, accessibilityLabel, onError }) {
   return (
     <ExpoImage
       source={{ uri, headers }}
@@ -8,6 +8,7 @@ export function Image({ uri, headers, contentFit, style, accessibilityLabel }) {
       cachePolicy={headers ? 'none' : 'memory-disk'}
       contentFit={contentFit}
       style={style}
+      onError={onError}
       accessible={Boolean(accessibilityLabel)}
       accessibilityLabel={accessibilityLabel}
     />

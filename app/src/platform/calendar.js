@@ -35,6 +35,19 @@ function buildEventDetails({ title, start, end, timeZone, location, notes }) {
   };
 }
 
+/** Resolves to false if `changeEntry` fails because the user has deleted the entry. */
+async function changeExistingEntry(changeEntry) {
+  try {
+    await changeEntry();
+    return true;
+  } catch (error) {
+    if (error.code === NOT_FOUND_ERROR_CODES[Platform.OS]) {
+      return false;
+    }
+    throw error;
+  }
+}
+
 export const calendar = {
   async getPermission() {
     const { status } = await Calendar.getCalendarPermissionsAsync();
@@ -64,18 +77,18 @@ export const calendar = {
     return Calendar.createEventAsync(writableCalendar.id, buildEventDetails(entry));
   },
 
-  async updateEntry(id, entry) {
-    try {
-      // Android reports a deleted entry only on a read. iOS resets the fields that an update omits.
+  updateEntry: (id, entry) =>
+    changeExistingEntry(async () => {
+      // Android reports a deleted entry only on a read. An update that omits `alarms` deletes them
+      // on both platforms, and iOS also resets `availability`.
       const { alarms, availability } = await Calendar.getEventAsync(id);
-      const userFields = Platform.OS === 'ios' ? { alarms: alarms ?? [], availability } : {};
+      const userFields = { alarms: alarms ?? [], ...(Platform.OS === 'ios' && { availability }) };
       await Calendar.updateEventAsync(id, { ...buildEventDetails(entry), ...userFields });
-      return true;
-    } catch (error) {
-      if (error.code === NOT_FOUND_ERROR_CODES[Platform.OS]) {
-        return false;
-      }
-      throw error;
-    }
-  },
+    }),
+
+  deleteEntry: id =>
+    changeExistingEntry(async () => {
+      await Calendar.getEventAsync(id);
+      await Calendar.deleteEventAsync(id);
+    }),
 };

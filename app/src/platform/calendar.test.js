@@ -12,6 +12,7 @@ jest.mock('expo-calendar/legacy', () => ({
   getEventAsync: jest.fn(),
   getEventsAsync: jest.fn(),
   updateEventAsync: jest.fn(),
+  deleteEventAsync: jest.fn(),
 }));
 
 const TEXT_FIELDS = { title: 'Round 1', location: 'Tor Poznań', notes: 'https://amberlap.example' };
@@ -118,6 +119,16 @@ describe.each([
     Calendar.getEventAsync.mockRejectedValue(buildNativeError(notFoundCode));
 
     expect(await calendar.updateEntry('17', ENTRY)).toBe(false);
+  });
+
+  it('deletes an entry', async () => {
+    await calendar.deleteEntry('17');
+    expect(Calendar.deleteEventAsync).toHaveBeenCalledWith('17');
+  });
+
+  it('does not fail to delete an entry that the user deleted', async () => {
+    Calendar.getEventAsync.mockRejectedValue(buildNativeError(notFoundCode));
+    expect(await calendar.deleteEntry('17')).toBe(false);
   });
 
   it('rejects an update after the permission was revoked', async () => {

@@ -6,13 +6,16 @@ const JPEG_QUALITY = 0.9;
 const SQUARE_SIZE_PX = 1024;
 const MAX_SIZE_PX = 2560;
 
+// The cropper writes JPEG, which turns transparent pixels black on Android.
+const TRANSPARENT_TYPES = ['image/png', 'image/webp'];
+
 const STATUS_BY_CROPPER_ERROR_CODE = {
   E_PICKER_CANCELLED: 'cancelled',
   E_NO_LIBRARY_PERMISSION: 'denied',
 };
 
-function buildShapeOptions(asset, isSquare) {
-  if (isSquare) {
+function buildShapeOptions(asset, isLogo) {
+  if (isLogo) {
     return { width: SQUARE_SIZE_PX, height: SQUARE_SIZE_PX };
   }
   // iOS fits the result into `width` and `height`, 200 by default. Android stretches it to them.
@@ -20,12 +23,12 @@ function buildShapeOptions(asset, isSquare) {
   return { freeStyleCropEnabled: true, ...dimensions };
 }
 
-async function cropImage(asset, { isSquare, labels }) {
+async function cropImage(asset, { isLogo, labels }) {
   try {
     const { path, mime } = await ImageCropPicker.openCropper({
       path: asset.uri,
       mediaType: 'photo',
-      ...buildShapeOptions(asset, isSquare),
+      ...buildShapeOptions(asset, isLogo),
       compressImageMaxWidth: MAX_SIZE_PX,
       compressImageMaxHeight: MAX_SIZE_PX,
       compressImageQuality: JPEG_QUALITY,
@@ -62,6 +65,10 @@ export const imagePicker = {
       throw new Error(`launchImageLibrary failed with errorCode ${errorCode}`, {
         cause: errorMessage,
       });
+    }
+    const [{ uri, type }] = assets;
+    if (cropOptions.isLogo && TRANSPARENT_TYPES.includes(type)) {
+      return { status: 'picked', uri, formPart: { uri, name: 'logo', type } };
     }
     return cropImage(assets[0], cropOptions);
   },

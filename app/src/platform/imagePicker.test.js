@@ -9,8 +9,8 @@ jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() })
 const ASSET = { uri: 'file:///cache/picked.jpg', width: 4032, height: 3024 };
 const LABELS = { title: 'Apgriezt', confirm: 'Gatavs', cancel: 'Atcelt' };
 
-function pickImage({ isSquare = false } = {}) {
-  return imagePicker.pickImage({ isSquare, labels: LABELS });
+function pickImage({ isLogo = false } = {}) {
+  return imagePicker.pickImage({ isLogo, labels: LABELS });
 }
 
 function getCropperOptions() {
@@ -62,8 +62,16 @@ describe.each([
     expect({ width, height }).toEqual(expectedDimensions);
   });
 
+  it.each(['image/png', 'image/webp'])(
+    'returns a logo of type %s uncropped, with its transparency',
+    async type => {
+      launchImageLibrary.mockResolvedValue({ assets: [{ ...ASSET, type }] });
+      expect((await pickImage({ isLogo: true })).formPart).toMatchObject({ uri: ASSET.uri, type });
+    },
+  );
+
   it('locks the aspect ratio of a square crop', async () => {
-    await pickImage({ isSquare: true });
+    await pickImage({ isLogo: true });
 
     expect(getCropperOptions()).toMatchObject({ width: 1024, height: 1024 });
     expect(getCropperOptions()).not.toHaveProperty('freeStyleCropEnabled');

@@ -1,47 +1,47 @@
 import { createListSchema, pushMessageSchema } from '@amberlap/shared';
 import { nanoid } from '@reduxjs/toolkit';
 
-const POLL_INTERVAL_MS = 60_000;
-
 const messageListSchema = createListSchema(pushMessageSchema);
 
-/** The production PushGateway. It polls the app's own server, so it needs neither APNs nor FCM. */
-export function createPollingPushGateway({ httpClient, lifecycle }) {
+/**
+ * The production PushGateway. Each synchronization calls `fetchMessages`, which reads from the
+ * app's own server, so it needs neither APNs nor FCM.
+ */
+export function createPollingPushGateway({ httpClient }) {
   const listeners = new Set();
-  let pollTimer = null;
+  let isDelivering = false;
   let runningDelivery = null;
 
   async function deliverMessages() {
-    const response = await httpClient.get('/me/push/messages');
-    const { items: messages } = messageListSchema.parse(response.data);
-    if (messages.length === 0 || pollTimer === null) return;
+    const { data } = await httpClient.get('/me/push/messages');
+    if (data.items.length === 0 || !isDelivering) return;
 
+    const { items: messages } = messageListSchema.parse(data);
     await Promise.all([...listeners].map(listener => listener(messages)));
-    const messageIds = messages.map(message => message.id);
+    // This includes the messages that the schema dropped, which would otherwise be sent again.
+    const messageIds = data.items.map(message => message.id);
     await httpClient.post('/me/push/acknowledgements', { messageIds });
   }
 
-  async function fetchMessages() {
-    if (pollTimer === null) return;
-    // The server keeps unacknowledged messages, so the next poll repeats a failed delivery.
-    runningDelivery ??= deliverMessages()
-      .catch(() => {})
-      .finally(() => (runningDelivery = null));
-    await runningDelivery;
-  }
-
   function stopDelivery() {
-    clearInterval(pollTimer);
-    pollTimer = null;
+    isDelivering = false;
   }
 
   return {
-    fetchMessages,
     stopDelivery,
 
+    async fetchMessages() {
+      if (!isDelivering) return;
+      // The server keeps unacknowledged messages, so the next call repeats a failed delivery.
+      runningDelivery ??= deliverMessages()
+        .catch(() => {})
+        .finally(() => (runningDelivery = null));
+      await runningDelivery;
+    },
+
     async registerToken() {
-      // The timer starts first, so a stopDelivery() during the request takes effect.
-      pollTimer ??= setInterval(() => lifecycle.isActive() && fetchMessages(), POLL_INTERVAL_MS);
+      // The flag is set first, so a stopDelivery() during the request takes effect.
+      isDelivering = true;
       await httpClient.put('/me/push', { token: nanoid() }).catch(error => {
         stopDelivery();
         throw error;

@@ -1,17 +1,17 @@
-import { createTaskQueue } from './createTaskQueue.js';
+import { createSerialRunner } from './createSerialRunner.js';
 
 /**
- * Calls `handleValue` now and whenever the result of `select` changes, one call at a time. Returns
- * a function that calls it once more, which also retries a failed call.
+ * Calls `handleValue` now and whenever the result of `selectValue` changes, one call at a time.
+ * Returns a function that calls it once more, which also retries a failed call.
  */
-export function watchState(store, select, handleValue) {
-  const queue = createTaskQueue();
-  let value = select(store.getState());
+export function watchState(store, selectValue, handleValue) {
+  const runSerially = createSerialRunner();
+  let value = selectValue(store.getState());
 
-  const runHandler = () => queue.run(() => handleValue(value)).catch(console.error);
+  const runHandler = () => runSerially('handler', () => handleValue(value)).catch(console.error);
 
   store.subscribe(() => {
-    const nextValue = select(store.getState());
+    const nextValue = selectValue(store.getState());
     if (nextValue === value) return;
     value = nextValue;
     runHandler();

@@ -1,24 +1,32 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildRelativeSchedule } from '../../../dev/builders.js';
 import {
   completeSignIn,
   expectReminderCount,
+  expectRequest,
+  expectResponse,
   expectText,
+  fillField,
   listCalls,
   openSetting,
   openTab,
   pressButton,
   pressRole,
+  requestSignInCode,
 } from '../../test/actions.js';
 import {
   enterForeground,
   launchApp,
+  launchSynchronized,
   network,
+  platform,
   publishAttendedEvent,
   seeder,
   synchronizeApp,
 } from '../../test/fixture.js';
+import { terminateApp } from '../../test/renderApp.jsx';
 import * as dateColumnModule from '../components/events/DateColumn.jsx';
+import { LOCK_DURATION_MS } from '../data/slices/footerLock.js';
 
 const ATTENDANCE_WRITE = /^(PUT|DELETE) .*\/attendance/;
 
@@ -27,13 +35,11 @@ const getAttendButton = () => screen.getByRole('checkbox', { name: 'Attend: Roun
 const pressAttend = () => pressRole('checkbox', 'Attend: Round 1');
 
 const expectServerCount = (event, attendeeCount) =>
-  waitFor(async () => expect(await seeder.getEvent(event.id)).toMatchObject({ attendeeCount }));
+  expectResponse(null, `GET /events/${event.id}`, { attendeeCount });
 
 async function launchAsRider(fields) {
   const event = await seeder.publishEvent(fields);
-  await launchApp({ session: await seeder.signIn() });
-  await expectText('Round 1');
-  await synchronizeApp();
+  await launchSynchronized({ session: await seeder.signIn() });
   return event;
 }
 
@@ -44,11 +50,21 @@ describe('while the response is withheld', () => {
     releaseResponses = network.holdResponses(ATTENDANCE_WRITE);
   });
 
-  test('a tap updates the button and the count, with haptic feedback', async () => {
+  test('a tap checks the button', async () => {
     await launchAsRider();
     await pressAttend();
     expect(getAttendButton()).toBeChecked();
+  });
+
+  test('a tap updates the count', async () => {
+    await launchAsRider();
+    await pressAttend();
     expect(screen.getByText('10:00 · 1 rider')).toBeOnTheScreen();
+  });
+
+  test('a tap gives haptic feedback', async () => {
+    await launchAsRider();
+    await pressAttend();
     expect(listCalls('haptics')).toHaveLength(1);
   });
 
@@ -93,22 +109,71 @@ describe('while the response is withheld', () => {
 
 test('a list that was requested before the tap does not undo it', async () => {
   await launchAsRider();
-  await seeder.publishEvent({ title: { en: 'Round 2' }, priceAmount: 5 });
-  const releaseLists = network.holdResponses(/^GET \/(events|users)/);
+  const releaseLists = network.holdResponses(/^GET \/(me\/attendance|attendee-counts)/);
   network.requests.length = 0;
-  await enterForeground();
-  await waitFor(() =>
-    expect(network.requests).toContainEqual(expect.stringMatching(/^GET \/users/)),
-  );
+  platform.lifecycle.enterForeground();
+  await expectRequest(/^GET \/me\/attendance/);
+  await network.waitForServer();
   await pressAttend();
-  await expectReminderCount(2);
+  await waitFor(() => expect(platform.storage.values.attendeeCounts).toMatch(/:1/));
 
-  network.holdResponses(/^GET \/users/);
+  network.hangRequests(/^GET/);
+  network.requests.length = 0;
   releaseLists();
+  await expectRequest(/^GET \/me\/attendance/);
 
-  await expectText('Round 2');
   expect(getAttendButton()).toBeChecked();
+});
+
+test('a tap takes one request and three storage writes', async () => {
+  await launchAsRider();
+  await synchronizeApp();
+  const setItem = jest.spyOn(platform.storage, 'setItem');
+  network.requests.length = 0;
+
+  await pressAttend();
+  await waitFor(() => expect(platform.storage.values.attendeeCounts).toMatch(/:1/));
+
+  expect([network.requests.length, setItem.mock.calls.length]).toEqual([1, 3]);
+});
+
+test('a tap whose response is lost is counted once', async () => {
+  await launchAsRider();
+  network.loseResponses(ATTENDANCE_WRITE);
+  await pressAttend();
+  await expectText('Offline');
+  network.restore();
+  await synchronizeApp();
   expect(screen.getByText('10:00 · 1 rider')).toBeOnTheScreen();
+});
+
+describe('a tap that hangs until the app is closed', () => {
+  let event;
+
+  beforeEach(async () => {
+    event = await launchAsRider();
+    network.hangRequests(/./);
+    await pressAttend();
+    await expectRequest(ATTENDANCE_WRITE);
+    terminateApp();
+    network.restore();
+  });
+
+  test('is sent at the next launch', async () => {
+    await launchApp();
+    await expectServerCount(event, 1);
+  });
+
+  test('is reported with the name of the event if the server then refuses it', async () => {
+    await seeder.cancelEvent(event);
+    await launchApp();
+    await expectText('Round 1: This event has been cancelled or postponed');
+  });
+
+  test('is not sent for another account', async () => {
+    await launchSynchronized({ session: await seeder.signIn() });
+    await expectServerCount(event, 0);
+  });
 });
 
 test('a later refresh shows the riders who joined after the tap', async () => {
@@ -124,7 +189,7 @@ test('a failed request rolls back with a message', async () => {
   await launchAsRider();
   network.replaceResponses(ATTENDANCE_WRITE, { status: 500 });
   await pressAttend();
-  await expectText("Couldn't save, try again");
+  await expectText("Round 1: Couldn't save, try again");
   expect(getAttendButton()).not.toBeChecked();
   expect(screen.getByText('10:00')).toBeOnTheScreen();
 });
@@ -132,7 +197,7 @@ test('a failed request rolls back with a message', async () => {
 test('says so when the event was cancelled after the list was loaded', async () => {
   await seeder.cancelEvent(await launchAsRider());
   await pressAttend();
-  await expectText('This event has been cancelled');
+  await expectText('Round 1: This event has been cancelled or postponed');
 });
 
 test('Undo restores a removed attendance', async () => {
@@ -182,6 +247,25 @@ describe("a guest's tap", () => {
     await expectText('1 rider attending');
     expect(getAttendButton()).toBeChecked();
     await expectServerCount(event, 1);
+  });
+
+  test('is not undone by a late tap where the Sign in button was', async () => {
+    await tapAsGuest(await seeder.publishEvent());
+    const code = await requestSignInCode('rider@example.test');
+    // The footer's lock must not expire, however slow this machine is.
+    const { setTimeout } = globalThis;
+    const timeoutSpy = jest
+      .spyOn(globalThis, 'setTimeout')
+      .mockImplementation(
+        (callback, delayMs) => delayMs !== LOCK_DURATION_MS && setTimeout(callback, delayMs),
+      );
+    await fillField('Code', code);
+    await expectText('1 rider attending');
+    timeoutSpy.mockRestore();
+
+    fireEvent.press(getAttendButton());
+
+    expect(getAttendButton()).toBeChecked();
   });
 
   test('leaves the count unchanged if the account already attends', async () => {

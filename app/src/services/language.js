@@ -1,30 +1,31 @@
-import { accountApi } from '../data/api/accountApi.js';
-import { selectUser } from '../data/slices/session.js';
-import { languageChanged, selectLanguage } from '../data/slices/settings.js';
-import { callMutation } from './callMutation.js';
+import { matchLanguage } from '@amberlap/shared';
+import { selectToken } from '../data/slices/session.js';
+import { selectChosenLanguage, selectLanguage, settingsChanged } from '../data/slices/settings.js';
+import { enqueueWrite } from './writeQueue.js';
 
-/** Switches the interface and the names of Android's notification channels to `language`. */
+/**
+ * Switches the interface and the names of Android's notification channels to the chosen language,
+ * or else to the device's. Only a change is sent to the account, so two phones do not compete.
+ */
 export const applyLanguage =
-  language =>
+  () =>
   async (dispatch, getState, { platform, i18n }) => {
-    await i18n.changeLanguage(language);
-    dispatch(languageChanged(language));
+    const previousLanguage = selectLanguage(getState());
+    const language =
+      selectChosenLanguage(getState()) ?? matchLanguage(platform.device.getLanguageCodes());
+    if (i18n.language !== language) await i18n.changeLanguage(language);
+    dispatch(settingsChanged({ language }));
+
+    const hasChanged = previousLanguage !== null && previousLanguage !== language;
+    if (hasChanged && selectToken(getState()))
+      dispatch(enqueueWrite('profile', 'language', language));
     await platform.notifications.setChannelNames({
       reminders: i18n.t('preference.reminders'),
       updates: i18n.t('push.channel'),
     });
   };
 
-/** Sends the device's language if the account has another. A failure leaves it for the next call. */
-export const sendLanguage = () => async (dispatch, getState) => {
-  const user = selectUser(getState());
-  const language = selectLanguage(getState());
-  if (user && user.language !== language) {
-    await dispatch(callMutation(accountApi.updateUser, { language }));
-  }
-};
-
-export const changeLanguage = language => async dispatch => {
-  await dispatch(applyLanguage(language));
-  await dispatch(sendLanguage());
+export const chooseLanguage = chosenLanguage => dispatch => {
+  dispatch(settingsChanged({ chosenLanguage }));
+  return dispatch(applyLanguage());
 };

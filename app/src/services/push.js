@@ -1,4 +1,3 @@
-import { baseApi } from '../data/api/baseApi.js';
 import {
   permissionRead,
   pushStatusChanged,
@@ -6,7 +5,8 @@ import {
   selectPushStatus,
 } from '../data/slices/notifications.js';
 import { selectToken } from '../data/slices/session.js';
-import { refreshAttendance } from './attendance.js';
+import { joinDetails } from '../i18n/formatters.js';
+import { synchronizeEvents } from './catalog.js';
 
 const MAX_SEPARATE_MESSAGE_COUNT = 3;
 const MAX_SUMMARY_LINE_COUNT = 5;
@@ -44,7 +44,7 @@ function buildSummary(messages, t) {
   // Changes come first, because a summary shows only a few lines.
   const titles = [...messages]
     .sort((a, b) => (b.kind === 'changes') - (a.kind === 'changes'))
-    .map(message => message.title);
+    .map(message => joinDetails([message.title, message.dateText]));
   return {
     id: messages[0].id,
     eventId: null,
@@ -63,6 +63,5 @@ export const handlePushMessages =
       : messages) {
       await platform.notifications.displayNotification({ id, title, body, eventId });
     }
-    dispatch(baseApi.util.invalidateTags(['Event', 'Submission']));
-    await dispatch(refreshAttendance());
+    await dispatch(synchronizeEvents());
   };

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildSchedule } from '../../../dev/builders.js';
 import {
   expectNoText,
   expectReminderCount,
@@ -9,9 +10,11 @@ import {
 import {
   enterForeground,
   launchApp,
+  network,
   platform,
   publishAttendedEvent,
   seeder,
+  setDeviceTime,
   synchronizeApp,
 } from '../../test/fixture.js';
 import { startRuntime, terminateApp } from '../../test/renderApp.jsx';
@@ -91,8 +94,8 @@ describe('with the production gateway', () => {
   test('the background task displays a message once', async () => {
     terminateApp();
     await seeder.publishEvent();
-    await startRuntime(platform).synchronize();
-    await startRuntime(platform).synchronize();
+    await startRuntime(platform).synchronizeDevice();
+    await startRuntime(platform).synchronizeDevice();
     expect(listDisplayedTitles()).toEqual(['New event: Round 1']);
   });
 
@@ -106,18 +109,27 @@ describe('with the production gateway', () => {
     expect(listDisplayedTitles()).toEqual(['New event: Round 1']);
   });
 
-  test('messages are fetched every 60 s while the app is active', async () => {
-    const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
-    terminateApp();
-    await startRuntime(platform).synchronize();
-    const [pollMessages] = setIntervalSpy.mock.calls.find(
-      ([, intervalMs]) => intervalMs === 60_000,
-    );
-    setIntervalSpy.mockRestore();
-
+  test('messages are fetched within 60 s while the app is active', async () => {
     await seeder.publishEvent();
-    await pollMessages();
+    setDeviceTime(Date.now() + 54_000);
+    await waitFor(() => expect(listDisplayedTitles()).toEqual(['New event: Round 1']));
+  });
 
+  test('a message of an unknown kind is displayed', async () => {
+    network.editResponses(/push\/messages/, ({ items }) =>
+      items.forEach(message => (message.kind = 'weather')),
+    );
+    await seeder.publishEvent();
+    await synchronizeApp();
     expect(listDisplayedTitles()).toEqual(['New event: Round 1']);
+  });
+
+  test('a summary gives each title its date', async () => {
+    const days = [1, 2, 3, 4, 5];
+    for (const day of days) await seeder.publishEvent(buildSchedule(`2099-06-0${day}`));
+    await synchronizeApp();
+    expect(platform.notifications.displayed[0].body.split('\n')).toEqual(
+      days.map(day => `New event: Round 1 · ${day} Jun 2099`),
+    );
   });
 });

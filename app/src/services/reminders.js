@@ -1,9 +1,14 @@
 import { formatInstant, getLocalizedText } from '@amberlap/shared';
-import { createSelector } from '@reduxjs/toolkit';
-import { selectConfirmedEvents } from '../data/slices/attendance.js';
+import { createStructuredSelector } from 'reselect';
+import {
+  selectAttendance,
+  selectAttendedEvents,
+  selectIsAttendanceKnown,
+} from '../data/slices/attendance.js';
+import { selectIsCatalogComplete } from '../data/slices/catalog.js';
 import { selectDeviceTimeZone, selectNow } from '../data/slices/clock.js';
 import { selectNotificationPermission } from '../data/slices/notifications.js';
-import { selectExpiredUserId, selectPreference } from '../data/slices/session.js';
+import { selectPreference } from '../data/slices/session.js';
 import { selectLanguage } from '../data/slices/settings.js';
 import { joinDetails } from '../i18n/formatters.js';
 import { computeReminders } from './computeReminders.js';
@@ -17,24 +22,38 @@ export const selectAreRemindersEnabled = state =>
 
 /** Selects the events that need reminders, or undefined while they are unknown. */
 function selectRemindedEvents(state) {
-  if (selectNotificationPermission(state) === null || selectExpiredUserId(state)) return undefined;
-  return selectAreRemindersEnabled(state) ? selectConfirmedEvents(state) : NO_EVENTS;
+  if (selectNotificationPermission(state) === null) return undefined;
+  if (!selectAreRemindersEnabled(state)) return NO_EVENTS;
+
+  const events = selectAttendedEvents(state);
+  const hasEveryEvent =
+    selectIsCatalogComplete(state) || events.length === Object.keys(selectAttendance(state)).length;
+  return selectIsAttendanceKnown(state) && hasEveryEvent ? events : undefined;
 }
 
 /** Everything that reminders depend on. A new value requires a reconciliation. */
-export const selectReminderInputs = createSelector(
-  [selectRemindedEvents, selectLanguage, selectDeviceTimeZone, selectNow],
-  (events, language, timeZone) => ({ events, language, timeZone }),
-);
+export const selectReminderInputs = createStructuredSelector({
+  events: selectRemindedEvents,
+  marks: selectAttendance,
+  language: selectLanguage,
+  timeZone: selectDeviceTimeZone,
+  now: selectNow,
+});
 
-function buildNotification({ id, event, daysBefore, timestamp }, t, language) {
+function getTitleKey({ daysBefore, isDeadline }) {
+  if (isDeadline) return 'reminder.deadline';
+  return daysBefore === 1 ? 'reminder.tomorrow' : 'reminder.nextWeek';
+}
+
+function buildNotification(reminder, t, language) {
+  const { id, event, timestamp } = reminder;
   const title = getLocalizedText(event.title, language);
   const { name, timeZone } = event.track;
   return {
     id,
     timestamp,
     eventId: event.id,
-    title: t(daysBefore === 1 ? 'reminder.tomorrow' : 'reminder.nextWeek', { title }),
+    title: t(getTitleKey(reminder), { title }),
     body: joinDetails([formatInstant(event.start, { timeZone, language, style: 'medium' }), name]),
   };
 }
@@ -44,10 +63,14 @@ export function createReminderReconciler({ platform: { notifications }, i18n }) 
   // Empty at launch, so every trigger is recreated: some Android devices lose them at a reboot.
   const scheduledSignatures = new Map();
 
-  return async function reconcileReminders({ events, language, timeZone }) {
+  return async function reconcileReminders({ events, marks, language, timeZone }) {
     if (events === undefined) return;
 
-    const reminders = computeReminders(events, { now: Date.now() - DELIVERY_GRACE_MS, timeZone });
+    const reminders = computeReminders(events, {
+      now: Date.now() - DELIVERY_GRACE_MS,
+      timeZone,
+      marks,
+    });
     const scheduledIds = await notifications.listScheduledIds();
     const obsoleteIds = scheduledIds.filter(id => !reminders.some(reminder => reminder.id === id));
     if (obsoleteIds.length > 0) await notifications.cancelScheduled(obsoleteIds);

@@ -73,11 +73,33 @@ test('a cancelled event has no reminders, also after an offline launch', async (
   expect(listReminders()).toEqual([]);
 });
 
+test('a postponed event has no reminders', async () => {
+  await seeder.postponeEvent((await launchWithReminders()).event);
+  await synchronizeApp();
+  expect(listReminders()).toEqual([]);
+});
+
+test('a reinstated event has reminders for its new date', async () => {
+  const { event } = await launchWithReminders();
+  await seeder.postponeEvent(event);
+  await synchronizeApp();
+  await seeder.reinstateEvent(event, buildSchedule('2099-06-19'));
+  await synchronizeApp();
+  await expectReminderInstants(['2099-06-12T06:00Z', '2099-06-18T06:00Z']);
+});
+
+test('the reminders of a removed event move to its replacement', async () => {
+  const { event } = await launchWithReminders();
+  await seeder.removeEvent(event, await seeder.publishEvent(buildSchedule('2099-06-19')));
+  await synchronizeApp();
+  await expectReminderInstants(['2099-06-12T06:00Z', '2099-06-18T06:00Z']);
+});
+
 test('the background task removes the reminders of a cancelled event without a UI', async () => {
   const { event } = await launchWithReminders();
   terminateApp();
   await seeder.cancelEvent(event);
-  await startRuntime(platform).synchronize();
+  await startRuntime(platform).synchronizeDevice();
   expect(listReminders()).toEqual([]);
 });
 
@@ -93,11 +115,11 @@ test('of 30 events the earliest 48 reminders are scheduled, and later ones follo
     );
   }
   await storeSession(session);
-  await startRuntime(platform).synchronize();
+  await startRuntime(platform).synchronizeDevice();
   expect([listReminders().length, listReminders().at(-1).title]).toEqual([48, 'Tomorrow: Day 24']);
 
   setDeviceTime(`${getRelativeDate(21)}T12:00Z`);
-  await startRuntime(platform).synchronize();
+  await startRuntime(platform).synchronizeDevice();
   expect([listReminders().length, listReminders().at(-1).title]).toEqual([48, 'Tomorrow: Day 26']);
 });
 
@@ -112,10 +134,10 @@ test('reminders are kept while the attendance list is unknown', async () => {
   await launchWithReminders();
   terminateApp();
   await platform.storage.multiRemove(
-    (await platform.storage.getAllKeys()).filter(key => key !== 'session'),
+    (await platform.storage.getAllKeys()).filter(key => !['token', 'user'].includes(key)),
   );
   network.disconnect();
-  await startRuntime(platform).synchronize();
+  await startRuntime(platform).synchronizeDevice();
   expect(listReminders()).toHaveLength(2);
 });
 

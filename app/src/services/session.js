@@ -1,49 +1,48 @@
-import { sessionEnded } from '../data/actions.js';
-import { accountApi } from '../data/api/accountApi.js';
-import { baseApi } from '../data/api/baseApi.js';
-import { entriesCleared } from '../data/slices/calendarEntries.js';
-import { selectExpiredUserId, selectToken, sessionStarted } from '../data/slices/session.js';
+import { accountCleared, writeConfirmed } from '../data/actions.js';
+import { api, callMutation } from '../data/api/api.js';
+import { pushStatusChanged } from '../data/slices/notifications.js';
+import { selectConfirmedUser, sessionExpired, sessionStarted } from '../data/slices/session.js';
 import { showToast } from '../data/slices/toast.js';
-import { refreshAttendance } from './attendance.js';
-import { callMutation } from './callMutation.js';
+import { listPublicQueryEntries } from '../data/storage/storedQueries.js';
+import { refreshAttendance } from './accountReads.js';
 import { enableNotifications } from './push.js';
+import { sendPendingWrites } from './writeQueue.js';
 
-/** Removes what an account left on the device outside the store's session data. */
-const clearDeviceData =
+/** Stops push delivery, aborts the queries in progress and removes the private results. */
+const stopSessionRequests =
+  () =>
+  (dispatch, getState, { pushGateway }) => {
+    pushGateway.stopDelivery();
+    dispatch(pushStatusChanged('unregistered'));
+    const publicEntries = listPublicQueryEntries(getState());
+    dispatch(api.util.resetApiState());
+    dispatch(api.util.upsertQueryEntries(publicEntries));
+  };
+
+/** Removes the account's data and reminders from the device, without a server call. */
+export const clearAccount =
   () =>
   async (dispatch, getState, { platform: { notifications } }) => {
-    dispatch(entriesCleared());
+    dispatch(accountCleared());
+    dispatch(stopSessionRequests());
     await notifications.cancelScheduled(await notifications.listScheduledIds());
     await notifications.clearDisplayed();
   };
 
-const endSession =
-  options =>
-  (dispatch, getState, { pushGateway }) => {
-    pushGateway.stopDelivery();
-    // RTK Query is reset first, so that its private results are not cached again.
-    dispatch(baseApi.util.resetApiState());
-    dispatch(sessionEnded(options));
-  };
-
 export const startSession = session => async (dispatch, getState) => {
-  const expiredUserId = selectExpiredUserId(getState());
-  if (expiredUserId && expiredUserId !== session.user.id) await dispatch(clearDeviceData());
+  const previousUser = selectConfirmedUser(getState());
+  if (previousUser && previousUser.id !== session.user.id) await dispatch(clearAccount());
   dispatch(sessionStarted(session));
+  dispatch(sendPendingWrites());
   dispatch(refreshAttendance());
   dispatch(enableNotifications());
 };
 
 /** Signs the user out after a 401. Their reminders stay, because they still plan to attend. */
 export const expireSession = () => dispatch => {
-  dispatch(endSession({ isExpired: true }));
+  dispatch(sessionExpired());
+  dispatch(stopSessionRequests());
   dispatch(showToast('signIn.expired'));
-};
-
-/** Removes the account's data from the device, without a server call. */
-export const clearSession = () => dispatch => {
-  dispatch(endSession({ isExpired: false }));
-  return dispatch(clearDeviceData());
 };
 
 export const signOut =
@@ -51,10 +50,12 @@ export const signOut =
   (dispatch, getState, { httpClient }) => {
     // Sign-out must work offline. The token is erased either way, and an unused session expires.
     httpClient.delete('/auth/session').catch(() => {});
-    return dispatch(clearSession());
+    return dispatch(clearAccount());
   };
 
-/** Fetches the user, whose role and memberships change when an application is approved. */
-export const refreshUser = () => async (dispatch, getState) => {
-  if (selectToken(getState())) await dispatch(callMutation(accountApi.fetchUser));
+export const saveDisplayName = displayName => async dispatch => {
+  const result = await dispatch(callMutation('saveDisplayName', displayName));
+  if (!result.error)
+    dispatch(writeConfirmed({ kind: 'profile', key: 'displayName', value: displayName }));
+  return result;
 };

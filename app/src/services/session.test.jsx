@@ -2,11 +2,13 @@ import { waitFor } from '@testing-library/react-native';
 import {
   completeSignIn,
   expectReminderCount,
+  expectRequest,
   expectText,
   listReminders,
   openSetting,
   openTab,
   pressButton,
+  signOut,
 } from '../../test/actions.js';
 import {
   enterForeground,
@@ -14,6 +16,7 @@ import {
   network,
   platform,
   publishAttendedEvent,
+  relaunchOffline,
   seeder,
   synchronizeApp,
 } from '../../test/fixture.js';
@@ -26,7 +29,7 @@ beforeEach(async () => {
   await expectReminderCount(2);
 });
 
-async function expectNothingOfRider() {
+async function expectPrivateDataCleared() {
   await synchronizeApp();
   const storedText = JSON.stringify(platform.storage.values);
   for (const value of [session.token, session.user.id, session.user.email])
@@ -41,44 +44,48 @@ async function expireSession() {
 }
 
 test('after sign-out, the next rider finds nothing of the previous one', async () => {
-  await openSetting('Sign out');
+  await signOut();
   await pressButton('Sign in');
   await completeSignIn('next.rider@example.test');
   await openTab('My Events');
   await expectText('Tap Attend on any event.');
-  await expectNothingOfRider();
+  await expectPrivateDataCleared();
 });
 
 test('sign-out ends the session on the server', async () => {
-  await openSetting('Sign out');
+  await signOut();
   await waitFor(() => expect(seeder.callApi(session, 'GET /me')).rejects.toThrow('401'));
+});
+
+test('offline, sign-out first warns that signing in needs a connection', async () => {
+  await relaunchOffline();
+  await openSetting('Sign out');
+  await expectText(/you can't sign in again without a connection/);
 });
 
 test('sign-out works offline', async () => {
   network.disconnect();
-  await openSetting('Sign out');
-  await expectNothingOfRider();
+  await signOut();
+  await expectPrivateDataCleared();
 });
 
 test('responses that arrive after sign-out are discarded', async () => {
-  const releaseResponses = network.holdResponses(/^GET \/(me|users)/);
+  const releaseResponses = network.holdResponses(/^GET \/me/);
   network.requests.length = 0;
-  await enterForeground();
-  await waitFor(() =>
-    expect(network.requests).toContainEqual(expect.stringMatching(/^GET \/users/)),
-  );
-  await openSetting('Sign out');
+  platform.lifecycle.enterForeground();
+  await expectRequest(/^GET \/me\/attendance/);
+  await signOut();
   releaseResponses();
   await pressButton('Sign in');
   await completeSignIn('next.rider@example.test');
-  await expectNothingOfRider();
+  await expectPrivateDataCleared();
 });
 
 test('deleting the account clears the device after a confirmation', async () => {
   await openSetting('Delete account');
   await pressButton('Delete');
   await expectText('Your account is deleted');
-  await expectNothingOfRider();
+  await expectPrivateDataCleared();
 });
 
 test('an expired session signs the user out but keeps the reminders', async () => {
@@ -92,8 +99,23 @@ test('an expired session signs the user out but keeps the reminders', async () =
 
 test("another account's sign-in clears the reminders of an expired session at once", async () => {
   await expireSession();
-  network.holdResponses(/^GET \/users/);
+  network.holdResponses(/^GET \/me/);
   await openSetting('Sign in');
   await completeSignIn('next.rider@example.test');
   await expectReminderCount(0);
+});
+
+test('after the account is deleted elsewhere, the phone offers to remove its reminders and data', async () => {
+  await seeder.callApi(session, 'DELETE /me');
+  await synchronizeApp();
+  await openSetting('Remove reminders and data');
+  await expectPrivateDataCleared();
+});
+
+test('after the response to Delete account is lost, the phone offers the same', async () => {
+  network.loseResponses(/^DELETE/);
+  await openSetting('Delete account');
+  await pressButton('Delete');
+  await pressButton('Remove reminders and data');
+  await expectPrivateDataCleared();
 });

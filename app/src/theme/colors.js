@@ -7,6 +7,8 @@ const schemeIndependentColors = {
   // Logos are often transparent images that were designed for a white page.
   logoBackground: '#FFFFFF',
   backdrop: '#00000099',
+  // The colour of an event type that this version does not know.
+  other: '#8A8D96',
 };
 
 export const lightColors = {

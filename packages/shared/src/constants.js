@@ -22,6 +22,7 @@ export const MAX_NAME_LENGTH = 120;
 export const MAX_DESCRIPTION_LENGTH = 5000;
 export const MAX_REASON_LENGTH = 500;
 export const MAX_NOTE_LENGTH = 200;
+export const MAX_CHAMPIONSHIP_COUNT = 10;
 export const MAX_CONTACT_COUNT = 5;
 export const MAX_ADDITIONAL_DATE_COUNT = 51;
 export const MAX_URL_LENGTH = 2000;

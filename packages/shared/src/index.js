@@ -37,4 +37,3 @@ export * from './schemas/submissions.js';
 export * from './schemas/tracks.js';
 export * from './schemas/users.js';
 export * from './validateInput.js';
-export * from './schemas/eventResponses.js';

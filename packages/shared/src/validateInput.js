@@ -1,7 +1,7 @@
 const TOO_BIG_CODES = { string: 'tooLong', array: 'tooMany' };
 
-// The zod error map for issues whose schema names no member of FIELD_ERROR_CODES.
-function getFieldErrorCode(issue) {
+/** The zod error map for issues whose schema names no member of FIELD_ERROR_CODES. */
+export function getFieldErrorCode(issue) {
   if (issue.input === undefined || issue.input === null || issue.input === '') return 'required';
   if (issue.code === 'too_big') return TOO_BIG_CODES[issue.origin] ?? 'outOfRange';
   if (issue.code === 'too_small') return 'outOfRange';

@@ -15,7 +15,7 @@ export function registerSubmissionRoutes(app, dependencies) {
 
   app.get('/me/submissions', requireUser, async (request, response) => {
     const query = parseInput(submissionQuerySchema, request.query);
-    response.json(await getOwnSubmissionPage(dependencies, request.user.id, query));
+    response.json(await getOwnSubmissionPage(dependencies, request.user, query));
   });
 
   app.delete('/submissions/:id', requireUser, async ({ user, params }, response) => {

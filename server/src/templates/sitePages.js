@@ -34,6 +34,9 @@ export function renderSitePage(name, language, config) {
 
 export function renderErrorPage(status, language) {
   const t = getTranslator(language);
-  const key = status >= 500 ? 'share.unavailable' : 'share.notFound';
-  return renderPage({ title: t(key), summary: t(`${key}Hint`) }, language);
+  const page =
+    status >= 500
+      ? { title: t('share.unavailable'), summary: t('share.unavailableHint') }
+      : { title: t('share.notFound'), summary: t('share.notFoundHint') };
+  return renderPage(page, language);
 }

@@ -4,19 +4,21 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme/index.js';
 import { AppText } from '../AppText.jsx';
 
+const NO_DATE = '–';
+
 /** Hidden from screen readers: the label of the row beside it has the date. */
-export function DateColumn({ date }) {
+export function DateColumn({ date, captionStyle = 'weekday' }) {
   const { i18n } = useTranslation();
   return (
     <View aria-hidden style={styles.column}>
-      <AppText variant="heading">{getDayOfMonth(date)}</AppText>
+      <AppText variant="heading">{date ? getDayOfMonth(date) : NO_DATE}</AppText>
       <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={1.3}>
-        {formatDate(date, 'weekday', i18n.language)}
+        {date && formatDate(date, captionStyle, i18n.language)}
       </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { width: sizes.touchTarget, alignItems: 'center', paddingTop: spacing.sm },
+  column: { minWidth: sizes.touchTarget, alignItems: 'center', paddingTop: spacing.sm },
 });

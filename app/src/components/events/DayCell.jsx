@@ -1,44 +1,31 @@
-import { formatDate, getDayOfMonth } from '@amberlap/shared';
+import { getDayOfMonth } from '@amberlap/shared';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { createStyleHook, radii, sizes, spacing } from '../../theme/index.js';
+import { createStyleHook, radii, sizes } from '../../theme/index.js';
 import { AppText } from '../AppText.jsx';
 import { Touchable } from '../controls/Touchable.jsx';
-import { TypeDot } from './TypeDot.jsx';
+import { DayDots } from './DayDots.jsx';
+import { useDaySummary } from './useDaySummary.js';
 
-const DOT_SIZE = 6;
-
-export const DayCell = memo(function DayCell({
-  day: { date, types },
-  isSelected,
-  isToday,
-  onSelect,
-}) {
-  const { t, i18n } = useTranslation();
+export const DayCell = memo(function DayCell({ day, isSelected, onSelect }) {
   const styles = useStyles();
-
-  const labelParts = [
-    formatDate(date, 'long', i18n.language),
-    isToday && t('common.today'),
-    ...types.map(type => t(`eventType.${type}`)),
-  ];
+  const { isToday, isAttended, label } = useDaySummary(day);
 
   return (
     <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={label}
       aria-selected={isSelected}
-      onPress={() => onSelect(date)}
-      style={[styles.cell, isToday && styles.today, isSelected && styles.selected]}
+      onPress={() => onSelect(day.date)}
+      style={[
+        styles.cell,
+        isToday && styles.today,
+        isAttended && styles.attended,
+        isSelected && styles.selected,
+      ]}
     >
-      <AppText variant="title" maxFontSizeMultiplier={1.6}>
-        {getDayOfMonth(date)}
+      <AppText variant="title" color={isAttended ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.6}>
+        {getDayOfMonth(day.date)}
       </AppText>
-      <View style={styles.dots}>
-        {types.map(type => (
-          <TypeDot key={type} type={type} size={DOT_SIZE} />
-        ))}
-      </View>
+      <DayDots day={day} isOnAccent={isAttended} />
     </Touchable>
   );
 });
@@ -50,8 +37,10 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'center',
     gap: 2,
     borderRadius: radii.row,
+    borderWidth: 2,
+    borderColor: colors.background,
   },
   today: { backgroundColor: colors.surface },
-  selected: { borderWidth: 2, borderColor: colors.text, backgroundColor: colors.warningContainer },
-  dots: { height: DOT_SIZE, flexDirection: 'row', gap: spacing.xs },
+  attended: { backgroundColor: colors.accent },
+  selected: { borderColor: colors.text },
 }));

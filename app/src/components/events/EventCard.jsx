@@ -1,10 +1,12 @@
 import { formatDateRange, getLocalizedText } from '@amberlap/shared';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectDeviceTimeZone } from '../../data/slices/clock.js';
 import { useAttendeeCountText, useCountdownText, useEventPhase } from '../../hooks/eventHooks.js';
-import { joinDetails } from '../../i18n/formatters.js';
+import { useFormatOptions } from '../../hooks/useFormatOptions.js';
+import { formatStartTime, joinDetails } from '../../i18n/formatters.js';
 import { sizes, spacing } from '../../theme/index.js';
 import { AppText } from '../AppText.jsx';
 import { Touchable } from '../controls/Touchable.jsx';
@@ -12,18 +14,21 @@ import { SummaryCard } from '../SummaryCard.jsx';
 import { AttendButton } from './AttendButton.jsx';
 
 /** The summary card of a live event, or of the next one. */
-export const EventCard = memo(function EventCard({ event, children }) {
-  const { t, i18n } = useTranslation();
+export const EventCard = memo(function EventCard({ event, isDimmed, children }) {
+  const options = useFormatOptions();
   const navigation = useNavigation();
   const isLive = useEventPhase(event) === 'live';
   const countdownText = useCountdownText(event);
   const attendeeCountText = useAttendeeCountText(event);
+  const deviceTimeZone = useSelector(selectDeviceTimeZone);
 
-  const title = getLocalizedText(event.title, i18n.language);
+  const { t, language } = options;
+  const title = getLocalizedText(event.title, language);
   const detail = joinDetails([
-    formatDateRange(event, { language: i18n.language, today: event.firstDate }),
+    formatDateRange(event, options),
+    formatStartTime(event, deviceTimeZone),
     event.track.name,
-    attendeeCountText,
+    isLive && attendeeCountText,
   ]);
 
   return (
@@ -36,7 +41,7 @@ export const EventCard = memo(function EventCard({ event, children }) {
           onPress={() => navigation.navigate('Event', { eventId: event.id })}
           style={styles.link}
         >
-          <AppText variant="heading" color="onCard">
+          <AppText variant="heading" color={isDimmed ? 'onCardSecondary' : 'onCard'}>
             {title}
           </AppText>
           <AppText variant="caption" color="onCardSecondary">

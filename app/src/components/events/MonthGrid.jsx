@@ -2,27 +2,23 @@ import { addMonths, formatDate, getMonth } from '@amberlap/shared';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSelector } from 'react-redux';
-import { selectToday } from '../../data/slices/clock.js';
+import { splitIntoWeeks } from '../../rules/calendarDays.js';
 import { spacing } from '../../theme/index.js';
 import { AppText } from '../AppText.jsx';
-import { RoundButton } from '../controls/RoundButton.jsx';
-import { splitIntoWeeks } from './calendarDays.js';
-import { DayCell } from './DayCell.jsx';
+import { PeriodHeader } from './PeriodHeader.jsx';
 
 const SWIPE_DISTANCE = 24;
 
-/** `days` is from listCalendarDays. `onSelect` receives a pressed date, or an adjacent month. */
-export function MonthGrid({ days, selectedDate, onSelect }) {
+/** `days` is from listCalendarDays. `onMonthChange` receives an adjacent month. */
+export function MonthGrid({ days, renderDay, onMonthChange }) {
   const { t, i18n } = useTranslation();
-  const today = useSelector(selectToday);
 
-  const month = getMonth(selectedDate);
+  const month = getMonth(days[0].date);
   const weeks = splitIntoWeeks(days);
   // The second week of a month always has all seven days.
   const weekdayLabels = weeks[1].map(({ date }) => formatDate(date, 'weekday', i18n.language));
 
-  const shiftMonth = monthCount => onSelect(addMonths(month, monthCount));
+  const shiftMonth = monthCount => onMonthChange(addMonths(month, monthCount));
 
   const swipeGesture = Gesture.Pan()
     .withTestId('month-swipe')
@@ -33,21 +29,12 @@ export function MonthGrid({ days, selectedDate, onSelect }) {
 
   return (
     <View>
-      <View style={styles.header}>
-        <AppText variant="heading" role="heading" style={styles.title}>
-          {formatDate(month, 'monthYear', i18n.language)}
-        </AppText>
-        <RoundButton
-          icon="chevron-left"
-          label={t('calendar.previousMonth')}
-          onPress={() => shiftMonth(-1)}
-        />
-        <RoundButton
-          icon="chevron-right"
-          label={t('calendar.nextMonth')}
-          onPress={() => shiftMonth(1)}
-        />
-      </View>
+      <PeriodHeader
+        title={formatDate(month, 'monthYear', i18n.language)}
+        previousLabel={t('calendar.previousMonth')}
+        nextLabel={t('calendar.nextMonth')}
+        onShift={shiftMonth}
+      />
       <GestureDetector gesture={swipeGesture}>
         <View collapsable={false} style={styles.grid}>
           <View aria-hidden style={styles.week}>
@@ -67,14 +54,7 @@ export function MonthGrid({ days, selectedDate, onSelect }) {
             <View key={weekIndex} style={styles.week}>
               {week.map((day, dayIndex) => (
                 <View key={dayIndex} style={styles.day}>
-                  {day && (
-                    <DayCell
-                      day={day}
-                      isSelected={day.date === selectedDate}
-                      isToday={day.date === today}
-                      onSelect={onSelect}
-                    />
-                  )}
+                  {day && renderDay(day)}
                 </View>
               ))}
             </View>
@@ -86,8 +66,6 @@ export function MonthGrid({ days, selectedDate, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
   // The negative margin keeps each day 44 points wide on a 320-point screen.
   grid: { marginHorizontal: -spacing.md },
   week: { flexDirection: 'row' },

@@ -1,11 +1,13 @@
-import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
-import { selectToday } from '../../data/slices/clock.js';
+import { useFormatOptions } from '../../hooks/useFormatOptions.js';
 import { formatMonthLabel } from '../../i18n/formatters.js';
+import { NO_MONTH } from '../../rules/groupEventsByMonth.js';
 import { Section } from '../layout/Section.jsx';
 
 export function MonthSection({ month }) {
-  const { i18n } = useTranslation();
-  const today = useSelector(selectToday);
-  return <Section title={formatMonthLabel(month, today, i18n)} />;
+  const options = useFormatOptions();
+  return (
+    <Section
+      title={month === NO_MONTH ? options.t('event.noDate') : formatMonthLabel(month, options)}
+    />
+  );
 }

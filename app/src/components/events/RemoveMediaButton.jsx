@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { eventsApi } from '../../data/api/eventsApi.js';
+import { changeCatalog } from '../../services/contributions.js';
 import { RoundButton } from '../controls/RoundButton.jsx';
-import { useConfirmedMutation } from '../useConfirmedMutation.js';
+import { useConfirmedRequest } from '../useConfirmedRequest.js';
 
-export function RemoveMediaButton({ mediaId, onRemoved }) {
+export function RemoveMediaButton({ eventId, mediaId, onRemoved }) {
   const { t } = useTranslation();
-  const deleteMedia = useConfirmedMutation(eventsApi.deleteMedia);
+  const runRequest = useConfirmedRequest();
 
   async function handlePress() {
-    const isRemoved = await deleteMedia(mediaId, {
+    const isRemoved = await runRequest(changeCatalog('deleteMedia', { eventId, mediaId }), {
       title: t('media.removeTitle'),
       message: t('media.removeMessage'),
       confirmLabel: t('common.remove'),
-      successKey: 'common.removed',
     });
     if (isRemoved) onRemoved?.();
   }

@@ -3,15 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { selectIsAttending } from '../../data/slices/attendance.js';
-import { selectIsOffline } from '../../data/slices/connection.js';
-import { selectUserId } from '../../data/slices/session.js';
-import { showToast } from '../../data/slices/toast.js';
+import { selectToken } from '../../data/slices/session.js';
 import { useIsAttendable } from '../../hooks/eventHooks.js';
+import { useOnlinePress } from '../../hooks/useOnlinePress.js';
 import { usePlatform } from '../../runtime/RuntimeContext.js';
 import { attendEvent, unattendEvent } from '../../services/attendance.js';
 import { useConfirmation } from '../ConfirmProvider.jsx';
-
-const OFFLINE_STYLE = { opacity: 0.4 };
 
 /** Returns the props of the RoundButton or PillButton that changes attendance, or null. */
 export function useAttendControl(event, inactiveVariant) {
@@ -22,7 +19,6 @@ export function useAttendControl(event, inactiveVariant) {
   const confirmAction = useConfirmation();
   const { haptics } = usePlatform();
   const isAttendable = useIsAttendable(event);
-  const isOffline = useSelector(selectIsOffline);
   const isAttending = useSelector(state => selectIsAttending(state, event.id));
 
   const title = getLocalizedText(event.title, i18n.language);
@@ -30,12 +26,12 @@ export function useAttendControl(event, inactiveVariant) {
   function toggleAttendance() {
     // The store is read here because a second tap can arrive before the next render.
     const state = store.getState();
-    if (!selectUserId(state)) return navigation.navigate('SignIn', { eventToAttend: event });
+    if (!selectToken(state)) return navigation.navigate('SignIn', { eventIdToAttend: event.id });
 
     haptics.playImpact();
     dispatch(
       selectIsAttending(state, event.id)
-        ? unattendEvent(event, { canUndo: true })
+        ? unattendEvent(event.id, { canUndo: true })
         : attendEvent(event),
     );
   }
@@ -46,15 +42,10 @@ export function useAttendControl(event, inactiveVariant) {
       message: t('attendance.removeMessage', { title }),
       confirmLabel: t('common.remove'),
     });
-    if (isConfirmed) dispatch(unattendEvent(event, { canUndo: false }));
+    if (isConfirmed) dispatch(unattendEvent(event.id, { canUndo: false }));
   }
 
-  // Offline, the button still receives presses, so that it can say why it is disabled.
-  const offlineProps = isOffline && {
-    'aria-disabled': true,
-    style: OFFLINE_STYLE,
-    onPress: () => dispatch(showToast('offline.actionDisabled')),
-  };
+  const pressProps = useOnlinePress(isAttendable ? toggleAttendance : confirmRemoval);
 
   if (isAttendable) {
     return {
@@ -64,8 +55,7 @@ export function useAttendControl(event, inactiveVariant) {
       label: t(isAttending ? 'attendance.attending' : 'attendance.attend'),
       icon: isAttending ? 'check' : 'plus',
       variant: isAttending ? 'accent' : inactiveVariant,
-      onPress: toggleAttendance,
-      ...offlineProps,
+      ...pressProps,
     };
   }
   if (!isAttending) return null;
@@ -74,7 +64,6 @@ export function useAttendControl(event, inactiveVariant) {
     label: t('common.remove'),
     icon: 'close',
     variant: inactiveVariant,
-    onPress: confirmRemoval,
-    ...offlineProps,
+    ...pressProps,
   };
 }

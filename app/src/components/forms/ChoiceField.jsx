@@ -8,7 +8,7 @@ export function ChoiceField({ name, label, hint, options }) {
   const { value, setValue, errorCode } = useField(name);
 
   return (
-    <FieldFrame label={label} hint={hint} errorCode={errorCode}>
+    <FieldFrame name={name} label={label} hint={hint} errorCode={errorCode}>
       <WrapRow>
         <Chips options={options} selection={value} onChange={setValue} />
       </WrapRow>

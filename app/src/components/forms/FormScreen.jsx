@@ -1,18 +1,21 @@
+import { useLayoutEffect, useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsOffline } from '../../data/slices/connection.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { spacing } from '../../theme/index.js';
 import { AppText } from '../AppText.jsx';
 import { PillButton } from '../controls/PillButton.jsx';
 import { Screen } from '../layout/Screen.jsx';
 import { WrapRow } from '../layout/WrapRow.jsx';
+import { FormFeedbackContext } from './FormFeedbackContext.js';
 
-function getMessageKey(form, isOffline) {
-  if (form.errorKey) return form.errorKey;
-  if (isOffline) return 'offline.actionDisabled';
-  return Object.keys(form.methods.formState.errors).length > 0 ? 'form.checkFields' : null;
+function getFooterMessage(form, isOffline, t) {
+  if (form.message) return form.message;
+  if (isOffline) return t('offline.actionDisabled');
+  return Object.keys(form.methods.formState.errors).length > 0 ? t('form.checkFields') : null;
 }
 
 /**
@@ -31,19 +34,37 @@ export function FormScreen({
 }) {
   const { t } = useTranslation();
   const isOffline = useSelector(selectIsOffline);
+  const scrollRef = useRef(null);
+  const contentRef = useRef(null);
+  const revealedAttemptRef = useRef(0);
+  useAnnouncement(form.message);
+  useLayoutEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [step]);
 
-  const messageKey = getMessageKey(form, isOffline);
+  const { conflicts, attemptCount } = form;
+  const message = getFooterMessage(form, isOffline, t);
+
+  // Fields call this in screen order, so only the first call after an attempt scrolls.
+  function revealField(view) {
+    if (revealedAttemptRef.current === attemptCount) return;
+    revealedAttemptRef.current = attemptCount;
+    view.measureLayout(contentRef.current, (x, y) =>
+      scrollRef.current.scrollTo({ y: y - spacing.sm }),
+    );
+  }
+
   const footer = (
     <>
-      {messageKey && (
-        <AppText role="alert" aria-live="polite" variant="control" color="error">
-          {t(messageKey)}
+      {message && (
+        <AppText role="alert" variant="control" color="error">
+          {message}
         </AppText>
       )}
       <WrapRow>
         {secondaryAction && (
           <PillButton
-            isDisabled={isOffline || form.isSubmitting}
+            isDisabled={isOffline || form.isSending}
             style={styles.button}
             {...secondaryAction}
           />
@@ -51,7 +72,7 @@ export function FormScreen({
         <PillButton
           variant="accent"
           label={submitLabel}
-          isBusy={form.isSubmitting}
+          isBusy={form.isSending}
           isDisabled={isOffline || isSubmitDisabled}
           onPress={onSubmit}
           style={styles.button}
@@ -62,12 +83,14 @@ export function FormScreen({
 
   return (
     <Screen title={title} footer={footer}>
-      <ScrollView
-        key={step}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        <FormProvider {...form.methods}>{children}</FormProvider>
+      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <FormFeedbackContext value={{ conflicts, attemptCount, revealField }}>
+            <FormProvider key={step} {...form.methods}>
+              {children}
+            </FormProvider>
+          </FormFeedbackContext>
+        </View>
       </ScrollView>
     </Screen>
   );

@@ -1,12 +1,12 @@
 import { DEFAULT_LANGUAGE, LANGUAGES } from '@amberlap/shared';
 import { useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames.js';
 import { Chips } from '../controls/Chips.jsx';
 import { Icon } from '../Icon.jsx';
 import { WrapRow } from '../layout/WrapRow.jsx';
 import { FieldFrame } from './FieldFrame.jsx';
-import { TextField } from './TextField.jsx';
+import { TextBox } from './TextBox.jsx';
+import { useField } from './useField.js';
 
 /** Returns the form value for a text that may lack translations. */
 export const toLocalizedValues = (texts = {}) =>
@@ -14,12 +14,11 @@ export const toLocalizedValues = (texts = {}) =>
 
 /** One input with a chip per language. A check marks the languages that have text. */
 export function LocalizedTextField({ name, label, ...fieldProps }) {
-  const texts = useWatch({ name });
-  const { errors } = useFormState();
+  const { value: texts, setValue, error } = useField(name);
   const [selectedLanguage, setSelectedLanguage] = useState(DEFAULT_LANGUAGE);
 
   // An error must be visible, so its language stays selected until it is corrected.
-  const invalidLanguage = LANGUAGES.find(language => errors[name]?.[language]);
+  const invalidLanguage = LANGUAGES.find(language => error?.[language]);
   if (invalidLanguage && invalidLanguage !== selectedLanguage) setSelectedLanguage(invalidLanguage);
 
   const options = LANGUAGES.map(language => ({
@@ -36,9 +35,12 @@ export function LocalizedTextField({ name, label, ...fieldProps }) {
       <WrapRow>
         <Chips options={options} selection={selectedLanguage} onChange={setSelectedLanguage} />
       </WrapRow>
-      <TextField
+      <TextBox
         key={selectedLanguage}
-        name={`${name}.${selectedLanguage}`}
+        name={name}
+        value={texts[selectedLanguage]}
+        errorCode={error?.[selectedLanguage]?.message}
+        onChangeText={text => setValue({ ...texts, [selectedLanguage]: text })}
         aria-label={`${label} (${LANGUAGE_NAMES[selectedLanguage]})`}
         {...fieldProps}
       />

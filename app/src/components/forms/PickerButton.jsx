@@ -6,11 +6,11 @@ import { Touchable } from '../controls/Touchable.jsx';
 import { Icon } from '../Icon.jsx';
 
 /** Looks like a text input, and opens a picker. */
-export function PickerButton({ label, valueText, icon, onPress, style }) {
+export function PickerButton({ label, placeholder, valueText, icon, onPress, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
 
-  const text = valueText || t('form.choose');
+  const text = valueText || placeholder || t('form.choose');
 
   function handlePress() {
     Keyboard.dismiss();

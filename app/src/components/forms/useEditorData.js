@@ -1,19 +1,12 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 /**
- * Returns the latest data of `query`, or undefined while nothing is cached. It refetches on mount,
- * because an edit of an outdated revision cannot be approved. The data outlives an expired session,
- * so that the form keeps its input.
+ * Returns the last defined `data`. A form that depends on it stays mounted, and keeps its input,
+ * when the session expires or its record is removed.
  */
-export function useEditorData(query) {
-  const [data, setData] = useState(query.data);
-
-  const refetch = useEffectEvent(() => query.refetch());
-  useEffect(() => {
-    refetch();
-  }, []);
-
-  if (query.data && !shallowEqual(query.data, data)) setData(query.data);
-  return data;
+export function useEditorData(data) {
+  const [lastData, setLastData] = useState(data);
+  if (data && !shallowEqual(data, lastData)) setLastData(data);
+  return lastData;
 }

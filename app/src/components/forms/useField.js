@@ -1,18 +1,24 @@
 import { useController, useFormContext } from 'react-hook-form';
 
-/** Binds a field of the enclosing FormScreen. Changing the value clears the field's error. */
+/**
+ * Binds a top-level field of the enclosing FormScreen. The `error` of an object or array has the
+ * shape of its value.
+ */
 export function useField(name) {
-  const { clearErrors, setError } = useFormContext();
-  const { field, fieldState } = useController({ name });
+  const { formState, setError, trigger } = useFormContext();
+  const { field } = useController({ name });
+
+  const { errors } = formState;
 
   return {
     value: field.value,
-    errorCode: fieldState.error?.message,
-    attachInput: field.ref,
+    error: errors[name],
+    errorCode: errors[name]?.message,
     setErrorCode: message => setError(name, { message }),
     setValue(value) {
       field.onChange(value);
-      clearErrors(name);
+      // One field can correct the error of another, as a country does for a phone number.
+      trigger(Object.keys(errors));
     },
   };
 }

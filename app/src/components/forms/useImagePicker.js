@@ -5,7 +5,7 @@ import { usePlatform } from '../../runtime/RuntimeContext.js';
  * Returns a function that resolves to `{ uri, formPart }`, or to null if the user cancelled or
  * `onError` was called with a `fieldError.*` code.
  */
-export function useImagePicker({ isSquare, onError }) {
+export function useImagePicker({ isLogo, onError }) {
   const { t } = useTranslation();
   const { imagePicker } = usePlatform();
 
@@ -16,7 +16,7 @@ export function useImagePicker({ isSquare, onError }) {
       cancel: t('common.cancel'),
     };
     try {
-      const { status, ...image } = await imagePicker.pickImage({ isSquare, labels });
+      const { status, ...image } = await imagePicker.pickImage({ isLogo, labels });
       if (status === 'picked') return image;
       if (status === 'denied') onError('photosDenied');
     } catch {

@@ -13,9 +13,9 @@ export function QueryState({ query }) {
   const navigation = useNavigation();
   const colors = useColors();
   const isOffline = useSelector(selectIsOffline);
-  const { refresh } = useRefresh(query);
+  const { refreshScreen } = useRefresh(query);
 
-  const retryAction = { label: t('common.retry'), onPress: refresh };
+  const retryAction = { label: t('common.retry'), onPress: refreshScreen };
 
   if (query.needsSignIn) {
     const signInAction = {
@@ -29,12 +29,12 @@ export function QueryState({ query }) {
       <ActivityIndicator
         size="large"
         color={colors.textSecondary}
-        aria-label={t('common.loading')}
+        accessibilityLabel={t('common.loading')}
         style={styles.spinner}
       />
     );
   }
-  if (query.error.status === 404) {
+  if (query.error.code === 'NOT_FOUND') {
     const backAction = { label: t('common.goBack'), onPress: () => navigation.goBack() };
     return (
       <EmptyState

@@ -2,13 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { selectIsFooterLocked } from '../../data/slices/footerLock.js';
 import { createStyleHook, sizes, spacing } from '../../theme/index.js';
 import { AppText } from '../AppText.jsx';
 import { RoundButton } from '../controls/RoundButton.jsx';
-import { OfflineBanner } from './OfflineBanner.jsx';
+import { ConnectionBanner } from './ConnectionBanner.jsx';
 
-/** The frame of every screen. A tab has a large title; any other screen has a back button. */
-export function Screen({ isTab, title, actions, footer, children }) {
+function Footer({ children }) {
+  const styles = useStyles();
+  const isLocked = useSelector(selectIsFooterLocked);
+  return <View style={[styles.footer, isLocked && styles.locked]}>{children}</View>;
+}
+
+/**
+ * The frame of every screen. A tab has a large title; any other screen has a back button, and may
+ * have `titleElement` instead of a title. The banner reports a failed refetch of `query`.
+ */
+export function Screen({ isTab, title, titleElement, query, actions, footer, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -25,7 +36,7 @@ export function Screen({ isTab, title, actions, footer, children }) {
   return (
     <View style={[styles.screen, safeAreaPadding]}>
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
-        <OfflineBanner />
+        <ConnectionBanner hasQueryFailed={Boolean(query?.data && query.error)} />
         <View style={styles.header}>
           {!isTab && (
             <RoundButton
@@ -39,12 +50,14 @@ export function Screen({ isTab, title, actions, footer, children }) {
               <AppText variant={isTab ? 'display' : 'heading'} role="heading">
                 {title}
               </AppText>
-            ) : null}
+            ) : (
+              titleElement
+            )}
           </View>
           {actions}
         </View>
         <View style={styles.content}>{children}</View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -65,6 +78,7 @@ const useStyles = createStyleHook(colors => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  locked: { pointerEvents: 'none' },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

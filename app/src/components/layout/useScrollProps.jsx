@@ -5,13 +5,13 @@ import { spacing, useColors } from '../../theme/index.js';
 /** The padding and pull to refresh of a screen's scrolling content. */
 export function useScrollProps(query) {
   const colors = useColors();
-  const { isRefreshing, refresh } = useRefresh(query);
+  const { isRefreshing, refreshScreen } = useRefresh(query);
 
   return {
     refreshControl: (
       <RefreshControl
         refreshing={isRefreshing}
-        onRefresh={refresh}
+        onRefresh={refreshScreen}
         tintColor={colors.textSecondary}
       />
     ),

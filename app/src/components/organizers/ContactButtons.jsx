@@ -1,18 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
-import { openLink } from '../../services/links.js';
 import { sizes, spacing } from '../../theme/index.js';
-import { RoundButton } from '../controls/RoundButton.jsx';
-import { getContactIcon, getContactName, getCopyText } from './contactPresentation.js';
+import { ContactButton } from './ContactButton.jsx';
+import { getContactName } from './contactPresentation.js';
 
 const BUTTON_GAP = spacing.xs;
 
 /** One row of buttons, for as many of `contacts` as fit. */
 export function ContactButtons({ contacts }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const [rowWidth, setRowWidth] = useState(Infinity);
 
   const buttonCount = Math.floor((rowWidth + BUTTON_GAP) / (sizes.control + BUTTON_GAP));
@@ -20,13 +17,11 @@ export function ContactButtons({ contacts }) {
   return (
     <View onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)} style={styles.row}>
       {contacts.slice(0, buttonCount).map(contact => (
-        <RoundButton
+        <ContactButton
           key={contact.kind + contact.url}
-          role="link"
+          contact={contact}
           variant="card"
-          icon={getContactIcon(contact)}
           label={getContactName(contact, t)}
-          onPress={() => dispatch(openLink(contact.url, getCopyText(contact)))}
         />
       ))}
     </View>

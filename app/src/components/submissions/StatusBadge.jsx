@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../Badge.jsx';
-import { STATUS_TONES } from './submissionRules.js';
+
+export const STATUS_TONES = {
+  draft: 'neutral',
+  pending: 'warning',
+  approved: 'neutral',
+  rejected: 'error',
+};
 
 export function StatusBadge({ status }) {
   const { t } = useTranslation();

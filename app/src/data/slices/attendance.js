@@ -1,104 +1,72 @@
-// Overlays the user's own changes on cached responses, so that one tap updates every screen
-// without rewriting any cached list.
-import { createSelector, createSlice, isFulfilled } from '@reduxjs/toolkit';
-import { sessionEnded, stateRestored } from '../actions.js';
-import { EVENT_ENDPOINTS, resultCached, selectCachedData } from './queryCache.js';
-import { selectUserId } from './session.js';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { accountCleared, stateRestored, writeConfirmed } from '../actions.js';
+import { selectEvents } from './catalog.js';
+import { selectPendingWrites } from './pendingWrites.js';
+import { selectToken } from './session.js';
 
-// Each map is keyed by event id.
 const initialState = {
-  // The last tap, until the server confirms it: { event, isAttending, attendeeCount }.
-  intents: {},
-  // A confirmed write, until the attendance list includes it: { event, isAttending, confirmedAt }.
-  changes: {},
-  // The newest known count of an event that the user changed: { attendeeCount, confirmedAt }.
-  counts: {},
+  // Maps the id of each attended event to its registered mark. It is null until it is known.
+  confirmed: null,
+  // The marks of the events that were un-attended since launch. Attending again restores them.
+  removedMarks: {},
 };
+
+/** Applies the write `{ isAttending, isRegistered? }` to `marks`, as the server does. */
+function applyWrite(marks, eventId, { isAttending, isRegistered }) {
+  if (isAttending) marks[eventId] = isRegistered ?? marks[eventId] ?? false;
+  else delete marks[eventId];
+}
 
 export const attendanceSlice = createSlice({
   name: 'attendance',
   initialState,
   reducers: {
-    attendanceRequested(state, { payload: intent }) {
-      state.intents[intent.event.id] = intent;
+    attendanceReceived(state, { payload: { items } }) {
+      const confirmed = Object.fromEntries(items.map(item => [item.eventId, item.isRegistered]));
+      if (!shallowEqual(state.confirmed, confirmed)) state.confirmed = confirmed;
     },
-    attendanceConfirmed(state, { payload: { intent, result, confirmedAt } }) {
-      const { event } = intent;
-      state.changes[event.id] = { event, isAttending: result.isAttending, confirmedAt };
-      state.counts[event.id] = { attendeeCount: result.attendeeCount, confirmedAt };
-      const isLastIntent = state.intents[event.id].isAttending === intent.isAttending;
-      if (isLastIntent) delete state.intents[event.id];
-    },
-    attendanceFailed(state, { payload: eventId }) {
-      delete state.intents[eventId];
+    markRemoved(state, { payload: { eventId, isRegistered } }) {
+      state.removedMarks[eventId] = isRegistered;
     },
   },
-  // A response supersedes a write only if it was requested after that write was confirmed.
   extraReducers: builder =>
     builder
-      .addCase(stateRestored, (state, { payload }) => ({ ...state, ...payload.attendance }))
-      .addCase(sessionEnded, () => initialState)
-      .addCase(resultCached, (state, { payload: { entry, requestedAt } }) => {
-        if (entry.endpointName !== 'getAttendedEvents') return;
-        for (const [eventId, { confirmedAt }] of Object.entries(state.changes)) {
-          if (confirmedAt <= requestedAt) delete state.changes[eventId];
-        }
+      .addCase(stateRestored, (state, { payload }) => {
+        state.confirmed = payload.account?.attendance ?? null;
       })
-      .addMatcher(isFulfilled, (state, { payload, meta }) => {
-        if (!EVENT_ENDPOINTS.includes(meta.arg.endpointName)) return;
-        for (const { id, attendeeCount } of [payload].flat()) {
-          const count = state.counts[id];
-          if (count?.confirmedAt <= meta.baseQueryMeta.requestedAt)
-            count.attendeeCount = attendeeCount;
-        }
+      .addCase(accountCleared, () => initialState)
+      .addCase(writeConfirmed, (state, { payload: { kind, key, value } }) => {
+        if (kind === 'attendance' && state.confirmed) applyWrite(state.confirmed, key, value);
       }),
+  selectors: {
+    selectConfirmedAttendance: state => state.confirmed,
+    selectIsAttendanceKnown: state => state.confirmed !== null,
+    selectRemovedMark: (state, eventId) => state.removedMarks[eventId],
+  },
 });
 
-export const { attendanceRequested, attendanceConfirmed, attendanceFailed } =
-  attendanceSlice.actions;
+export const { attendanceReceived, markRemoved } = attendanceSlice.actions;
+export const { selectConfirmedAttendance, selectIsAttendanceKnown, selectRemovedMark } =
+  attendanceSlice.selectors;
 
-function applyChanges(events, changes) {
-  if (!events || Object.keys(changes).length === 0) return events;
-
-  const eventsById = new Map(events.map(event => [event.id, event]));
-  for (const { event, isAttending } of Object.values(changes)) {
-    if (!isAttending) eventsById.delete(event.id);
-    else if (!eventsById.has(event.id)) eventsById.set(event.id, event);
-  }
-  return [...eventsById.values()].sort((a, b) => Date.parse(a.start) - Date.parse(b.start));
-}
-
-// applyChanges returns its input when nothing changed, which reselect would report as a mistake.
-const SELECTOR_OPTIONS = { devModeChecks: { identityFunctionCheck: 'never' } };
-
-/** Selects the attended events that the server has confirmed, or undefined if they are unknown. */
-export const selectConfirmedEvents = createSelector(
-  [
-    state => selectCachedData(state, 'getAttendedEvents', selectUserId(state)),
-    state => state.attendance.changes,
-  ],
-  applyChanges,
-  SELECTOR_OPTIONS,
+/** Like selectConfirmedAttendance, with the pending writes applied. It outlives an expired session. */
+export const selectAttendance = createSelector(
+  [selectConfirmedAttendance, state => selectPendingWrites(state).attendance],
+  (confirmed, pending) => {
+    const marks = { ...confirmed };
+    Object.entries(pending).forEach(([eventId, write]) => applyWrite(marks, eventId, write));
+    return marks;
+  },
 );
 
-/** Like selectConfirmedEvents, but including unconfirmed taps. */
 export const selectAttendedEvents = createSelector(
-  [selectConfirmedEvents, state => state.attendance.intents],
-  applyChanges,
-  SELECTOR_OPTIONS,
+  [selectEvents, selectAttendance],
+  (events, marks) => events.filter(event => event.id in marks),
 );
 
-const selectConfirmedIds = createSelector(
-  [selectConfirmedEvents],
-  events => new Set(events?.map(event => event.id)),
-);
+export const selectIsAttending = (state, eventId) =>
+  selectToken(state) !== null && eventId in selectAttendance(state);
 
-export const selectIntent = (state, eventId) => state.attendance.intents[eventId];
-
-export function selectIsAttending(state, eventId) {
-  const change = selectIntent(state, eventId) ?? state.attendance.changes[eventId];
-  return change?.isAttending ?? selectConfirmedIds(state).has(eventId);
-}
-
-export const selectAttendeeCount = (state, event) =>
-  (selectIntent(state, event.id) ?? state.attendance.counts[event.id] ?? event).attendeeCount;
+export const selectIsRegistered = (state, eventId) =>
+  selectIsAttending(state, eventId) && selectAttendance(state)[eventId];

@@ -1,26 +1,24 @@
 import { getEventPhase, getLocalDate } from '@amberlap/shared';
 import { createSelector, createSlice, weakMapMemoize } from '@reduxjs/toolkit';
 
-// Midnight and 09:00 fall on a quarter of an hour in every time zone, so nothing that screens
-// derive from the time changes more often.
+// Midnight and 09:00 fall on a quarter of an hour in every time zone, so dates, phases and
+// reminders need no finer time than selectNow gives.
 const RESOLUTION_MS = 15 * 60 * 1000;
 
 export const clockSlice = createSlice({
   name: 'clock',
   initialState: { now: 0, timeZone: 'UTC' },
   reducers: {
-    clockRead(state, { payload: { now, timeZone } }) {
-      state.now = now - (now % RESOLUTION_MS);
-      state.timeZone = timeZone;
-    },
+    clockRead: (state, { payload }) => payload,
   },
   selectors: {
-    selectNow: state => state.now,
+    selectNow: ({ now }) => now - (now % RESOLUTION_MS),
+    selectExactTime: state => state.now,
     selectDeviceTimeZone: state => state.timeZone,
   },
 });
 
-export const { selectNow, selectDeviceTimeZone } = clockSlice.selectors;
+export const { selectNow, selectExactTime, selectDeviceTimeZone } = clockSlice.selectors;
 
 export const updateClock =
   () =>

@@ -1,30 +1,38 @@
-import { createSlice, isFulfilled } from '@reduxjs/toolkit';
-import { stateRestored } from '../actions.js';
+import { createSlice } from '@reduxjs/toolkit';
+import { stateRestored, writeConfirmed } from '../actions.js';
 
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { isOffline: false, lastResponseAt: null },
+  // `failedReads` maps the name of a synchronized read to whether its last attempt failed.
+  initialState: { isOffline: false, failedReads: {}, confirmedWriteCount: 0, restoredAt: 0 },
   reducers: {
     connectionLost(state) {
       state.isOffline = true;
     },
     connectionRestored(state) {
       state.isOffline = false;
+      state.failedReads = {};
+    },
+    readFinished(state, { payload: { name, hasFailed } }) {
+      state.failedReads[name] = hasFailed;
     },
   },
   extraReducers: builder =>
     builder
       .addCase(stateRestored, (state, { payload }) => {
-        state.lastResponseAt = payload.lastResponseAt ?? null;
+        state.restoredAt = payload.restoredAt;
       })
-      .addMatcher(isFulfilled, (state, { meta }) => {
-        state.lastResponseAt = meta.fulfilledTimeStamp;
+      .addCase(writeConfirmed, state => {
+        state.confirmedWriteCount += 1;
       }),
   selectors: {
     selectIsOffline: state => state.isOffline,
-    selectLastResponseAt: state => state.lastResponseAt,
+    selectFailedReads: state => state.failedReads,
+    selectConfirmedWriteCount: state => state.confirmedWriteCount,
+    selectRestoredAt: state => state.restoredAt,
   },
 });
 
-export const { connectionLost, connectionRestored } = connectionSlice.actions;
-export const { selectIsOffline, selectLastResponseAt } = connectionSlice.selectors;
+export const { connectionLost, connectionRestored, readFinished } = connectionSlice.actions;
+export const { selectIsOffline, selectFailedReads, selectConfirmedWriteCount, selectRestoredAt } =
+  connectionSlice.selectors;

@@ -1,5 +1,4 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { sessionEnded } from '../actions.js';
 
 export const notificationsSlice = createSlice({
   name: 'notifications',
@@ -13,10 +12,6 @@ export const notificationsSlice = createSlice({
       state.pushStatus = pushStatus;
     },
   },
-  extraReducers: builder =>
-    builder.addCase(sessionEnded, state => {
-      state.pushStatus = 'unregistered';
-    }),
   selectors: {
     selectNotificationPermission: state => state.permission,
     selectPushStatus: state => state.pushStatus,

@@ -3,11 +3,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { Section } from '../../components/layout/Section.jsx';
+import { SitePageLinks } from '../../components/SitePageLinks.jsx';
 import { SummaryCard } from '../../components/SummaryCard.jsx';
-import { spacing } from '../../theme/dimensions.js';
+import { spacing } from '../../theme/index.js';
 import appPackage from '../../../package.json';
-
-const TOPICS = ['stored', 'public', 'device', 'deletion', 'credits'];
 
 export function AboutScreen() {
   const { t } = useTranslation();
@@ -21,11 +20,10 @@ export function AboutScreen() {
           </AppText>
           <AppText color="onCardSecondary">{t('about.summary')}</AppText>
         </SummaryCard>
-        {TOPICS.map(topic => (
-          <Section key={topic} title={t(`aboutTitle.${topic}`)}>
-            <AppText>{t(`aboutText.${topic}`)}</AppText>
-          </Section>
-        ))}
+        <SitePageLinks />
+        <Section title={t('about.creditsTitle')}>
+          <AppText>{t('about.credits')}</AppText>
+        </Section>
       </ScrollView>
     </Screen>
   );

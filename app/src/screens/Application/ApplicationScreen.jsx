@@ -1,42 +1,51 @@
-import { APPLICATION_KINDS, applicationInputSchema } from '@amberlap/shared';
+import { APPLICATION_KINDS, applicationInputSchema, replacesApplication } from '@amberlap/shared';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.jsx';
 import { ChoiceField } from '../../components/forms/ChoiceField.jsx';
 import { FormScreen } from '../../components/forms/FormScreen.jsx';
+import { ReasonField } from '../../components/forms/ReasonField.jsx';
 import { SelectField } from '../../components/forms/SelectField.jsx';
 import { TextField } from '../../components/forms/TextField.jsx';
 import { useEditorForm } from '../../components/forms/useEditorForm.js';
-import { QueryScreen } from '../../components/layout/QueryScreen.jsx';
-import { SubmissionNotice } from '../../components/submissions/SubmissionNotice.jsx';
-import { organizersApi } from '../../data/api/organizersApi.js';
-import { submissionsApi } from '../../data/api/submissionsApi.js';
-import { useCachedQuery } from '../../data/useCachedQuery.js';
+import { DuplicatePageRow } from '../../components/organizers/DuplicatePageRow.jsx';
+import { selectOrganizers } from '../../data/slices/catalog.js';
+import { useScreenQuery } from '../../hooks/queryHooks.js';
 import { listNameOptions, listOptions } from '../../i18n/listOptions.js';
+import { listOpenApplications } from '../../rules/submissions.js';
+import { sendSubmission } from '../../services/contributions.js';
+import { OpenApplicationRow } from './OpenApplicationRow.jsx';
 
 const NEW_ORGANIZER = '';
 
-function ApplicationForm({ organizers, submission }) {
-  const { t } = useTranslation();
-  const { kind = 'rider', reason = '', organizerId, organizerName } = submission?.payload ?? {};
-  const form = useEditorForm({
-    kind,
-    reason,
-    organizerId: organizerId ?? NEW_ORGANIZER,
-    organizerName: organizerName ?? '',
-  });
+/** Params: `submissionId` is the open application to correct; `organizerId` preselects a page. */
+export function ApplicationScreen({ route }) {
+  const { submissionId, organizerId } = route.params;
+  const { t, i18n } = useTranslation();
+  const organizers = useSelector(selectOrganizers);
+  const applications = listOpenApplications(useScreenQuery('getOwnSubmissions').data ?? []);
+  const source = applications.find(({ id }) => id === submissionId)?.payload ?? { organizerId };
+  const form = useEditorForm(
+    {
+      kind: source.kind ?? (organizerId ? 'organizer' : 'rider'),
+      organizerId: source.organizerId ?? NEW_ORGANIZER,
+      organizerName: source.organizerName ?? '',
+      reason: source.reason ?? '',
+    },
+    { schema: applicationInputSchema },
+  );
   const values = useWatch({ control: form.methods.control });
-  const [submitApplication] = submissionsApi.submitApplication.useMutation();
 
   const isOrganizer = values.kind === 'organizer';
   const pageOptions = [
     { value: NEW_ORGANIZER, label: t('application.newPage') },
-    ...listNameOptions(organizers),
+    ...listNameOptions(organizers, i18n.language),
   ];
 
-  async function handleSubmit() {
-    if (await form.submitValues(applicationInputSchema, submitApplication))
-      form.closeForm('submission.sent');
+  function selectPage(id) {
+    form.methods.clearErrors('organizerName');
+    form.methods.setValue('organizerId', id, { shouldDirty: true });
   }
 
   return (
@@ -44,13 +53,22 @@ function ApplicationForm({ organizers, submission }) {
       form={form}
       title={t('application.title')}
       submitLabel={t('submission.submit')}
-      onSubmit={handleSubmit}
+      onSubmit={form.handleSave(
+        data => sendSubmission({ url: '/applications', data }),
+        'submission.sent',
+      )}
     >
-      <SubmissionNotice submission={submission} />
+      {applications.map(application => (
+        <OpenApplicationRow
+          key={application.id}
+          application={application}
+          isReplaced={replacesApplication(isOrganizer ? values : {}, application.payload)}
+        />
+      ))}
       <AppText>{t('application.intro')}</AppText>
       <ChoiceField
         name="kind"
-        label={t('field.role')}
+        label={t('field.kind')}
         options={listOptions(APPLICATION_KINDS, 'applicationKind', t)}
       />
       {isOrganizer && (
@@ -62,27 +80,21 @@ function ApplicationForm({ organizers, submission }) {
         />
       )}
       {isOrganizer && values.organizerId === NEW_ORGANIZER && (
-        <TextField
-          name="organizerName"
-          label={t('field.name')}
-          keyboard="name"
-          autoComplete="organization"
-        />
+        <>
+          <TextField
+            name="organizerName"
+            label={t('field.name')}
+            keyboard="name"
+            autoComplete="organization"
+          />
+          <DuplicatePageRow
+            name={values.organizerName}
+            subtitle={t('application.existingPage')}
+            onPress={selectPage}
+          />
+        </>
       )}
-      <TextField
-        name="reason"
-        label={t('field.reason')}
-        hint={t('application.reasonHint')}
-        isMultiline
-      />
+      <ReasonField hint={t('application.reasonHint')} />
     </FormScreen>
   );
-}
-
-/** The param `submission` is the open application to correct, if there is one. */
-export function ApplicationScreen({ route }) {
-  const query = useCachedQuery(organizersApi.getOrganizers);
-
-  if (!query.data) return <QueryScreen query={query} />;
-  return <ApplicationForm organizers={query.data} submission={route.params.submission} />;
 }

@@ -1,13 +1,28 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildSchedule } from '../../../../dev/builders.js';
-import { expectText, openTab, pressButton, pressRole } from '../../../test/actions.js';
-import { launchApp, network, seeder, setDeviceTime } from '../../../test/fixture.js';
+import {
+  expectLabel,
+  expectText,
+  listTexts,
+  openTab,
+  pressButton,
+  pressRole,
+} from '../../../test/actions.js';
+import {
+  launchSynchronized,
+  network,
+  publishAttendedEvent,
+  relaunchOffline,
+  seeder,
+  setDeviceTime,
+  storeSession,
+} from '../../../test/fixture.js';
 import { lightColors } from '../../theme/colors.js';
 
 async function openCalendar(today = '2027-06-01') {
   setDeviceTime(`${today}T09:00Z`);
-  await launchApp();
+  await launchSynchronized();
   await openTab('Calendar');
 }
 
@@ -48,7 +63,7 @@ test('an event across the end of DST has dots in both months', async () => {
 test('a cancelled event is in the list of its day but has no dot', async () => {
   await seeder.cancelEvent(await seeder.publishEvent(buildSchedule('2027-06-12')));
   await openCalendar();
-  await pressButton('Saturday, 12 June');
+  await pressButton('Saturday, 12 June, Cancelled');
   expect(await screen.findByText('Round 1')).toHaveStyle({ textDecorationLine: 'line-through' });
   expect(listDottedDays('race')).toEqual([]);
 });
@@ -93,13 +108,84 @@ test.each([
   },
 );
 
-test('offline, an uncached future month comes from the upcoming list', async () => {
-  await seeder.publishEvent(buildSchedule('2099-07-04'));
-  setDeviceTime('2099-06-01T09:00Z');
-  await launchApp();
-  await expectText('Round 1');
-  network.disconnect();
+test('offline, a month that was viewed before a cancellation shows the cancellation', async () => {
+  const event = await seeder.publishEvent(buildSchedule('2099-02-14'));
+  await openCalendar('2099-01-10');
+  await pressButton('Next month');
+  await seeder.cancelEvent(event);
+  await launchSynchronized();
+
+  await relaunchOffline();
   await openTab('Calendar');
   await pressButton('Next month');
-  await expectDottedDays('race', [4]);
+
+  await expectLabel('Saturday, 14 February, Cancelled');
+});
+
+test('offline, a past day of this month has its race', async () => {
+  await seeder.publishEvent(buildSchedule('2020-06-06'));
+  await launchSynchronized();
+  network.disconnect();
+  await openCalendar('2020-06-20');
+  await pressButton(/^Saturday, 6 June/);
+  await expectText('Round 1');
+});
+
+test('a month that a filter empties says so', async () => {
+  await seeder.publishEvent(buildSchedule('2027-06-12'));
+  await openCalendar();
+  await pressRole('checkbox', 'Pit bike');
+  await expectText('No events this month match your filters');
+});
+
+test('an empty month offers the next one that has events', async () => {
+  await seeder.publishEvent(buildSchedule('2027-09-04'));
+  await openCalendar();
+  await pressButton('Next events: September 2027');
+  await expectText('Round 1');
+});
+
+describe('the season view', () => {
+  const AMBER = { backgroundColor: lightColors.accent };
+
+  beforeEach(async () => {
+    const { session } = await publishAttendedEvent(buildSchedule('2099-05-09', '2099-05-10'));
+    await seeder.publishEvent({ title: { en: 'Round 2' }, ...buildSchedule('2099-08-15') });
+    await seeder.publishEvent({
+      title: { en: 'Practice' },
+      type: 'training',
+      ...buildSchedule('2099-08-15'),
+    });
+    await storeSession(session);
+    await openCalendar('2099-05-01');
+    await pressRole('radio', 'Season');
+  });
+
+  test('has a row per month and a pill per date', () => {
+    expect(listTexts(/^(May|Aug|[\d–]+)$/)).toEqual(['May', '9–10', 'Aug', '15']);
+  });
+
+  test('opens the event of a pill', async () => {
+    await pressButton(/Round 1$/);
+    await expectText('1 rider attending');
+  });
+
+  test('opens the day of a pill that has several events', async () => {
+    await pressButton(/^Saturday, 15 August/);
+    expect(listTexts(/^(August|Round|Practice)/).sort()).toEqual([
+      'August 2099',
+      'Practice',
+      'Round 2',
+    ]);
+  });
+
+  test.each(['Season', 'Month'])('an attended date is amber in the %s view', async viewName => {
+    await pressRole('radio', viewName);
+    expect(screen.getByLabelText(/^Saturday, 9 May.*Attending/)).toHaveStyle(AMBER);
+  });
+
+  test('applies the filters', async () => {
+    await pressRole('checkbox', 'Training');
+    expect(listTexts(/^(May|Aug)$/)).toEqual(['Aug']);
+  });
 });

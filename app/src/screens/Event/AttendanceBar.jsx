@@ -5,13 +5,13 @@ import { AppText } from '../../components/AppText.jsx';
 import { PillButton } from '../../components/controls/PillButton.jsx';
 import { useAttendControl } from '../../components/events/useAttendControl.js';
 import { WrapRow } from '../../components/layout/WrapRow.jsx';
-import { selectAttendeeCount } from '../../data/slices/attendance.js';
+import { selectAttendeeCount } from '../../data/slices/attendeeCounts.js';
 import { useIsAttendable } from '../../hooks/eventHooks.js';
 
 export function AttendanceBar({ event }) {
   const { t } = useTranslation();
   const isAttendable = useIsAttendable(event);
-  const count = useSelector(state => selectAttendeeCount(state, event));
+  const count = useSelector(state => selectAttendeeCount(state, event.id));
   const buttonProps = useAttendControl(event, isAttendable ? 'solid' : 'surface');
 
   return (

@@ -1,73 +1,79 @@
-import { getLocalizedText, isScheduled } from '@amberlap/shared';
+import { formatPhone, getLocalizedText, hasDate } from '@amberlap/shared';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
-import { AppText } from '../../components/AppText.jsx';
+import { useDispatch, useSelector } from 'react-redux';
 import { InfoRow } from '../../components/InfoRow.jsx';
 import { Section } from '../../components/layout/Section.jsx';
-import { LinkRow } from '../../components/LinkRow.jsx';
+import { LinkedText } from '../../components/LinkedText.jsx';
 import { OrganizerLogo } from '../../components/organizers/OrganizerLogo.jsx';
-import { selectDeviceTimeZone, selectToday } from '../../data/slices/clock.js';
-import { useCountdownText, useIsAttendable } from '../../hooks/eventHooks.js';
+import { selectDeviceTimeZone } from '../../data/slices/clock.js';
+import { useCountdownText, useEventPhase } from '../../hooks/eventHooks.js';
+import { useFormatOptions } from '../../hooks/useFormatOptions.js';
 import {
-  formatEventPrice,
   formatEventSchedule,
   formatForeignOffset,
   formatTrackDetails,
   joinDetails,
 } from '../../i18n/formatters.js';
+import { openLink } from '../../services/links.js';
+import { EntryRows } from './EntryRows.jsx';
 
 export function EventFacts({ event }) {
-  const { t, i18n } = useTranslation();
+  const options = useFormatOptions();
   const navigation = useNavigation();
-  const today = useSelector(selectToday);
+  const dispatch = useDispatch();
   const deviceTimeZone = useSelector(selectDeviceTimeZone);
   const countdownText = useCountdownText(event);
-  const isAttendable = useIsAttendable(event);
+  const isLive = useEventPhase(event) === 'live';
 
-  const { track, organizer, registrationUrls } = event;
+  const { t, language } = options;
+  const { track, organizer } = event;
+  const schedule = formatEventSchedule(event, options);
   const offset = formatForeignOffset(event, deviceTimeZone);
-  const price = formatEventPrice(event, i18n);
-  const registrationLabel = t(isAttendable ? 'event.register' : 'event.registrationPage');
-  const info = getLocalizedText(event.info ?? {}, i18n.language);
+  const phone = organizer.phone ?? organizer.contacts.find(person => person.phone)?.phone;
+  const info = getLocalizedText(event.info, language);
 
   return (
     <View>
-      <InfoRow
-        icon="clock-outline"
-        title={formatEventSchedule(event, today, i18n)}
-        subtitle={joinDetails([
-          isScheduled(event) && countdownText,
-          offset && t('event.trackTime', { offset }),
-        ])}
-      />
+      {hasDate(event) ? (
+        <InfoRow
+          icon="clock-outline"
+          title={schedule}
+          subtitle={joinDetails([countdownText, offset && t('event.trackTime', { offset })])}
+        />
+      ) : (
+        <InfoRow
+          icon="clock-outline"
+          title={t('event.noDate')}
+          subtitle={t('event.was', { value: schedule })}
+        />
+      )}
       <InfoRow
         icon="map-marker-outline"
         title={track.name}
-        subtitle={formatTrackDetails(track, i18n)}
+        subtitle={formatTrackDetails(track, options)}
         onPress={() => navigation.navigate('Track', { trackId: track.id })}
       />
       <InfoRow
         leading={<OrganizerLogo organizer={organizer} />}
         title={organizer.name}
-        subtitle={t('field.organizer')}
+        subtitle={t('field.organizerId')}
         onPress={() => navigation.navigate('Organizer', { organizerId: organizer.id })}
       />
-      {registrationUrls.map((url, index) => (
-        <LinkRow
-          key={url}
-          icon="ticket-outline"
-          title={joinDetails([registrationLabel, index === 0 && price])}
-          url={url}
+      {isLive && phone && (
+        <InfoRow
+          role="link"
+          icon="phone"
+          title={t('event.callOrganizer')}
+          subtitle={formatPhone(phone)}
+          trailingIcon="open-in-new"
+          onPress={() => dispatch(openLink(`tel:${phone}`, formatPhone(phone)))}
         />
-      ))}
-      {registrationUrls.length === 0 && price && (
-        <InfoRow icon="ticket-outline" title={price} subtitle={t('field.price')} />
       )}
+      <EntryRows event={event} />
       {info ? (
         <Section title={t('field.info')}>
-          <AppText selectable>{info}</AppText>
+          <LinkedText text={info} />
         </Section>
       ) : null}
     </View>

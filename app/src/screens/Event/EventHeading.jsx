@@ -1,33 +1,51 @@
-import { getLocalizedText } from '@amberlap/shared';
-import { useTranslation } from 'react-i18next';
+import { formatNearDate, getEventState, getLocalDate, getLocalizedText } from '@amberlap/shared';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.jsx';
 import { Badge } from '../../components/Badge.jsx';
-import { describeMove } from '../../components/events/describeMove.js';
+import { EVENT_STATE_STYLES } from '../../components/events/eventStateStyles.js';
 import { TypeDot } from '../../components/events/TypeDot.jsx';
 import { WrapRow } from '../../components/layout/WrapRow.jsx';
 import { Notice } from '../../components/Notice.jsx';
-import { useEventPhase } from '../../hooks/eventHooks.js';
+import { PendingChangesNotice } from '../../components/submissions/PendingChangesNotice.jsx';
+import { selectChampionshipsById } from '../../data/slices/catalog.js';
+import { useEventPhase, useMoveTexts } from '../../hooks/eventHooks.js';
+import { useFormatOptions } from '../../hooks/useFormatOptions.js';
 import { formatChampionship, joinDetails } from '../../i18n/formatters.js';
-import { spacing } from '../../theme/dimensions.js';
+import { spacing } from '../../theme/index.js';
 
 export function EventHeading({ event }) {
-  const { t, i18n } = useTranslation();
+  const options = useFormatOptions();
   const phase = useEventPhase(event);
+  const moveTexts = useMoveTexts(event);
+  const championshipsById = useSelector(selectChampionshipsById);
 
-  const { type, championships = [] } = event;
-  const moveTexts = phase === 'past' ? [] : describeMove(event, i18n);
+  const { t, language } = options;
+  const { type, changeNote, changeNoteAt, track } = event;
+  const { name: stateName, isScheduled } = getEventState(event);
+  const championships = event.championshipIds.flatMap(id => championshipsById[id] ?? []);
 
   return (
     <View style={styles.heading}>
-      {event.status === 'cancelled' && (
+      {!isScheduled && (
         <Notice
-          tone="error"
-          icon="calendar-remove-outline"
-          title={t('event.cancelledBanner')}
+          {...EVENT_STATE_STYLES[stateName]}
+          title={t(`stateNotice.${stateName}`)}
           text={event.cancellationReason}
         />
       )}
+      {changeNote && phase !== 'past' && (
+        <Notice
+          tone="warning"
+          icon="bullhorn-outline"
+          title={joinDetails([
+            t('event.note'),
+            formatNearDate(getLocalDate(changeNoteAt, track.timeZone), 'short', options),
+          ])}
+          text={changeNote}
+        />
+      )}
+      <PendingChangesNotice organizerId={event.organizerId} targetId={event.id} />
       <View style={styles.typeRow}>
         <TypeDot type={type} />
         <AppText variant="label" color="textSecondary" style={styles.typeText}>
@@ -35,7 +53,7 @@ export function EventHeading({ event }) {
         </AppText>
       </View>
       <AppText variant="display" role="heading">
-        {getLocalizedText(event.title, i18n.language)}
+        {getLocalizedText(event.title, language)}
       </AppText>
       <WrapRow>
         {event.classes.map(bikeClass => (
@@ -51,6 +69,6 @@ export function EventHeading({ event }) {
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.sm },
-  typeRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  typeRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.xs },
   typeText: { flex: 1 },
 });

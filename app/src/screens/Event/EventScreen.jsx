@@ -1,12 +1,15 @@
-import { formatDateRange, getEventShareUrl, getLocalizedText, isScheduled } from '@amberlap/shared';
-import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { getEventShareUrl, isScheduled } from '@amberlap/shared';
+import { useDispatch, useSelector } from 'react-redux';
 import { RoundButton } from '../../components/controls/RoundButton.jsx';
+import { EmptyState } from '../../components/layout/EmptyState.jsx';
 import { QueryScreen } from '../../components/layout/QueryScreen.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { ScreenList } from '../../components/layout/ScreenList.jsx';
-import { useEventQuery } from '../../data/recordQueries.js';
-import { joinDetails } from '../../i18n/formatters.js';
+import { ReportRow } from '../../components/ReportRow.jsx';
+import { selectEvent } from '../../data/slices/catalog.js';
+import { useRecordQuery } from '../../hooks/queryHooks.js';
+import { useFormatOptions } from '../../hooks/useFormatOptions.js';
+import { formatDatesAndTrack, formatTitleWithState } from '../../i18n/formatters.js';
 import { usePlatform } from '../../runtime/RuntimeContext.js';
 import { addToCalendar } from '../../services/calendarEntries.js';
 import { shareLines } from '../../services/links.js';
@@ -16,46 +19,53 @@ import { ContributorActions } from './ContributorActions.jsx';
 import { EventFacts } from './EventFacts.jsx';
 import { EventHeading } from './EventHeading.jsx';
 import { GalleryItem } from './GalleryItem.jsx';
+import { useEventMedia } from './useEventMedia.js';
 
 export function EventScreen({ route }) {
-  const { t, i18n } = useTranslation();
+  const { eventId } = route.params;
+  const options = useFormatOptions();
   const dispatch = useDispatch();
   const { apiUrl } = usePlatform();
-  const query = useEventQuery(route.params.eventId);
+  const event = useSelector(state => selectEvent(state, eventId));
+  const query = useRecordQuery(event);
+  const mediaQuery = useEventMedia(eventId);
 
-  const event = query.data;
-
-  function shareEvent() {
-    const title = getLocalizedText(event.title, i18n.language);
-    const details = joinDetails([
-      formatDateRange(event, { language: i18n.language, today: event.firstDate }),
-      event.track.name,
-    ]);
-    dispatch(shareLines([title, details, getEventShareUrl(apiUrl, event.id)]));
-  }
+  const { t } = options;
 
   if (!event) return <QueryScreen query={query} />;
 
-  // An event from a list has no media yet, so that part of the page shows the state of the query.
-  const mediaQuery = { ...query, data: event.media };
+  const lines = [
+    formatTitleWithState(event, options),
+    formatDatesAndTrack(event, options),
+    getEventShareUrl(apiUrl, eventId),
+  ];
   const actions = (
     <>
       {isScheduled(event) && (
         <RoundButton
           icon="calendar-plus"
           label={t('deviceCalendar.add')}
-          onPress={() => dispatch(addToCalendar([event]))}
+          onPress={() => dispatch(addToCalendar(event))}
         />
       )}
-      <RoundButton icon="share-variant-outline" label={t('common.share')} onPress={shareEvent} />
+      <RoundButton
+        icon="share-variant-outline"
+        label={t('common.share')}
+        onPress={() => dispatch(shareLines(lines))}
+      />
     </>
   );
 
   return (
-    <Screen actions={actions} footer={<AttendanceBar event={event} />}>
+    <Screen query={mediaQuery} actions={actions} footer={<AttendanceBar event={event} />}>
       <ScreenList
-        query={mediaQuery}
-        items={buildGalleryItems(event.media ?? [])}
+        query={{ ...query, refetch: mediaQuery.refetch }}
+        items={buildGalleryItems(mediaQuery.data?.media ?? [])}
+        emptyState={
+          !mediaQuery.data && mediaQuery.error ? (
+            <EmptyState title={t('media.unavailable')} />
+          ) : null
+        }
         renderItem={item => <GalleryItem item={item} eventId={event.id} />}
         header={
           <>
@@ -63,7 +73,12 @@ export function EventScreen({ route }) {
             <EventFacts event={event} />
           </>
         }
-        footer={<ContributorActions event={event} />}
+        footer={
+          <>
+            <ContributorActions event={event} />
+            <ReportRow lines={lines} />
+          </>
+        }
       />
     </Screen>
   );

@@ -1,14 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildSchedule } from '../../../../dev/builders.js';
 import {
-  expectNoText,
   expectText,
+  expectTexts,
   listCalls,
-  PNG_FILE,
+  listTexts,
   pressButton,
-  pressRole,
 } from '../../../test/actions.js';
-import { launchApp, platform, seeder } from '../../../test/fixture.js';
+import { launchApp, platform, seeder, setDeviceTime } from '../../../test/fixture.js';
 
 const openEvent = ({ id }, session) => launchApp({ link: `events/${id}`, session });
 
@@ -62,49 +61,81 @@ test('a cancelled event shows its reason and cannot be attended', async () => {
   expect(screen.queryByRole('checkbox')).toBeNull();
 });
 
-test('Share sends the title, date, track and link', async () => {
-  const event = await seeder.publishEvent(buildSchedule('2027-06-12'));
+test.each([
+  ['Round 1', event => event],
+  ['Cancelled: Round 1', event => seeder.cancelEvent(event)],
+  ['Postponed: Round 1', event => seeder.postponeEvent(event)],
+])('Share sends "%s" with the date, track and link', async (expectedTitle, changeEvent) => {
+  const event = await changeEvent(await seeder.publishEvent(buildSchedule('2099-06-12')));
   await openEvent(event);
   await pressButton('Share');
   expect(listCalls('share')).toEqual([
-    `Round 1\n12 Jun · Biķernieku trase\n${platform.apiUrl}/share/events/${event.id}`,
+    `${expectedTitle}\n12 Jun 2099 · Biķernieku trase\n${platform.apiUrl}/share/events/${event.id}`,
   ]);
 });
 
-describe('galleries', () => {
-  async function openWithMedia(fields, session) {
-    const event = await seeder.publishEvent();
-    const { payload } = await seeder.publishMedia({ eventId: event.id, ...fields });
-    await openEvent(event, session);
-    return payload;
+describe('the badge of a changed event', () => {
+  async function expectBadges(changes, expectedTexts) {
+    let event = await seeder.publishEvent(buildSchedule('2098-01-18', '2098-01-19'));
+    for (const change of changes) event = await seeder.editEvent(event, change);
+    setDeviceTime('2098-01-02T09:00Z');
+    await openEvent(event);
+    await expectTexts(/^(Moved|Was)/, expectedTexts);
   }
 
-  test('a thumbnail opens the full image', async () => {
-    const { path } = await openWithMedia({ kind: 'photo', file: PNG_FILE });
-    await pressButton('Photo 1');
-    await expectText('1 / 1');
-    expect(screen.getByLabelText('Photo 1')).toHaveProp('uri', platform.apiUrl + path);
-  });
+  test('keeps the old date after a later change of time', () =>
+    expectBadges(
+      [buildSchedule('2098-01-20'), { start: '2098-01-20T07:30:00Z' }],
+      ['Moved from 18 Jan'],
+    ));
 
-  test('a video file plays in the app', async () => {
-    await openWithMedia({ kind: 'video', url: 'video.example/lap.mp4?v=2' });
-    expect(await screen.findByLabelText('Video')).toHaveProp(
-      'uri',
-      'https://video.example/lap.mp4?v=2',
+  test('gives the old dates after a day is cut', () =>
+    expectBadges([buildSchedule('2098-01-18')], ['Was 18–19 Jan']));
+
+  test('has the year after a move by a year', () =>
+    expectBadges([buildSchedule('2099-01-18', '2099-01-19')], ['Moved from 18 Jan 2098']));
+
+  test('names only the track after a change of time zone with the same local times', () => {
+    const schedule = { start: '2098-01-18T10:00:00+01:00', end: '2098-01-19T18:00:00+01:00' };
+    return expectBadges(
+      [{ ...schedule, trackId: seeder.getTrack('Tor Poznań').id }],
+      ['Moved from Biķernieku trase'],
     );
   });
+});
 
-  test('a video page opens in another app', async () => {
-    await openWithMedia({ kind: 'video', url: 'video.example/watch' });
-    await pressRole('link', 'Watch video');
-    expect(listCalls('links')).toEqual(['https://video.example/watch']);
-    expect(screen.queryByLabelText('Video')).toBeNull();
-  });
+test.each([
+  ['2099-06-11', ['The gate opens at 07:00']],
+  ['2099-06-12', ['The gate opens at 07:00', 'Call the organizer']],
+  ['2099-06-13', []],
+])('on %s, an event of 12 June shows %j', async (today, expectedTexts) => {
+  const { id: organizerId } = await seeder.publishOrganizer({ phone: '+371 21 234 567' });
+  const event = await seeder.publishEvent({ organizerId, ...buildSchedule('2099-06-12') });
+  setDeviceTime(`${today}T09:00Z`);
+  await openEvent(await seeder.editEvent(event, { changeNote: 'The gate opens at 07:00' }));
+  await expectText('Names stay private');
+  expect(listTexts(/^(The gate|Call)/)).toEqual(expectedTexts);
+});
 
-  test('a moderator removes published media', async () => {
-    await openWithMedia({ kind: 'livestream', url: 'live.example' }, seeder.moderator);
-    await pressButton('Remove media');
-    await pressButton('Remove');
-    await expectNoText('Watch live');
-  });
+test('only the links, addresses and numbers in the information can be tapped', async () => {
+  const info = {
+    en: 'See https://club.example/rules, <b>info@club.example</b> or +371 21 234 567. Laps: 20 30 40 50',
+  };
+  await openEvent(await seeder.publishEvent({ info }));
+  (await screen.findAllByRole('link')).forEach(link => fireEvent.press(link));
+  expect(listCalls('links')).toEqual([
+    'https://club.example/rules',
+    'mailto:info@club.example',
+    'tel:+37121234567',
+  ]);
+});
+
+test('Report prepares an email to the support address with the link', async () => {
+  const event = await seeder.publishEvent();
+  const { supportEmail } = await seeder.callApi(null, 'GET /operator');
+  await openEvent(event);
+  await pressButton('Report');
+  await waitFor(() =>
+    expect(listCalls('links')[0]).toMatch(new RegExp(`^mailto:${supportEmail}\\?.*${event.id}`)),
+  );
 });

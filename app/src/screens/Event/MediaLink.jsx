@@ -1,4 +1,5 @@
 import { isModerator } from '@amberlap/shared';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,8 +8,7 @@ import { RemoveMediaButton } from '../../components/events/RemoveMediaButton.jsx
 import { LinkRow } from '../../components/LinkRow.jsx';
 import { selectUser } from '../../data/slices/session.js';
 import { usePlatform } from '../../runtime/RuntimeContext.js';
-import { radii } from '../../theme/dimensions.js';
-import { createStyleHook } from '../../theme/index.js';
+import { createStyleHook, radii } from '../../theme/index.js';
 
 const LINK_ICONS = {
   result: 'format-list-numbered',
@@ -19,11 +19,12 @@ const LINK_ICONS = {
 // The player handles media files, not pages such as YouTube's.
 const VIDEO_FILE_PATTERN = /\.(mp4|m4v|mov|m3u8)$/i;
 
-export function MediaLink({ media: { id, kind, url } }) {
+export function MediaLink({ media: { id, kind, url, caption }, allUrls, eventId }) {
   const { t } = useTranslation();
   const { Video } = usePlatform();
   const styles = useStyles();
   const user = useSelector(selectUser);
+  const isFocused = useIsFocused();
   const [hasPlaybackFailed, setHasPlaybackFailed] = useState(false);
 
   const isPlayable = kind === 'video' && VIDEO_FILE_PATTERN.test(new URL(url).pathname);
@@ -31,25 +32,31 @@ export function MediaLink({ media: { id, kind, url } }) {
   return (
     <View>
       {isPlayable && !hasPlaybackFailed && (
-        <Video
-          uri={url}
-          accessibilityLabel={t('mediaKind.video')}
-          onError={() => setHasPlaybackFailed(true)}
-          style={styles.video}
-        />
+        <View style={styles.frame}>
+          {isFocused && (
+            <Video
+              uri={url}
+              accessibilityLabel={t('mediaKind.video')}
+              onError={() => setHasPlaybackFailed(true)}
+              style={styles.video}
+            />
+          )}
+        </View>
       )}
       <LinkRow
         icon={LINK_ICONS[kind]}
-        title={t(`mediaLink.${kind}`)}
+        title={caption ?? t(`mediaLink.${kind}`)}
+        allUrls={allUrls}
         url={url}
-        action={isModerator(user) && <RemoveMediaButton mediaId={id} />}
+        action={isModerator(user) && <RemoveMediaButton eventId={eventId} mediaId={id} />}
       />
     </View>
   );
 }
 
 const useStyles = createStyleHook(colors => ({
-  video: {
+  video: { flex: 1 },
+  frame: {
     aspectRatio: 16 / 9,
     overflow: 'hidden',
     borderRadius: radii.row,

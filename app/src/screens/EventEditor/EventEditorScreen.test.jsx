@@ -2,9 +2,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildSchedule } from '../../../../dev/builders.js';
 import {
   completeSignIn,
-  expectNoText,
+  expectRequest,
   expectText,
+  expectTexts,
+  expectValue,
   fillField,
+  listReviewItems,
+  listTexts,
   openSetting,
   pickDateOrTime,
   pressButton,
@@ -12,7 +16,7 @@ import {
   selectOption,
   submitForReview,
 } from '../../../test/actions.js';
-import { launchApp, network, seeder } from '../../../test/fixture.js';
+import { launchApp, network, seeder, synchronizeApp } from '../../../test/fixture.js';
 
 let organizerId;
 let member;
@@ -28,7 +32,7 @@ describe('a new event', () => {
     await pressButton('Add event');
     await fillField('Title (English)', 'Poznań day');
     await pressRole('radio', 'Training day');
-    await pickDateOrTime('Start, Date', '2027-06-12');
+    await pickDateOrTime('Start, Date', '2099-06-12');
     await selectOption('Track', 'Tor Poznań');
     await pressRole('checkbox', '600cc');
   });
@@ -41,16 +45,16 @@ describe('a new event', () => {
       status: 'pending',
       payload: {
         organizerId,
-        start: '2027-06-12T08:00:00.000Z',
-        end: '2027-06-12T21:30:00.000Z',
+        start: '2099-06-12T08:00:00.000Z',
+        end: '2099-06-12T21:30:00.000Z',
         priceAmount: 95.5,
       },
     });
   });
 
   test.each([
-    ['2027-06-11', "The end can't be before the start"],
-    ['2027-06-19', 'An event can last at most 7 days'],
+    ['2099-06-11', "The end can't be before the start"],
+    ['2099-06-19', 'An event can last at most 7 days'],
   ])('rejects the end date %s', async (endDate, expectedMessage) => {
     await pickDateOrTime('End, Date', endDate);
     await pressButton('Submit');
@@ -99,12 +103,90 @@ describe('a new event', () => {
     await expectText('Draft saved');
     await launchApp();
     await openSetting('Contributor Hub');
-    await pressButton('Draft');
+    await pressButton(/^Poznań day/);
     expect((await submitForReview()).payload).toMatchObject({
       title: { en: 'Poznań day' },
-      start: '2027-06-12T07:00:00.000Z',
+      start: '2099-06-12T07:00:00.000Z',
     });
-    await expectNoText('Draft');
+  });
+
+  describe('whose response was lost', () => {
+    beforeEach(async () => {
+      network.loseResponses(/^POST/);
+      await pressButton('Submit');
+      await expectText("Couldn't save, try again");
+      network.restore();
+      await synchronizeApp();
+    });
+
+    test('is one submission after a retry', async () => {
+      expect((await submitForReview()).kind).toBe('event');
+    });
+
+    test('is not submitted again by a retry after its approval', async () => {
+      await seeder.approveSubmission((await listReviewItems())[0]);
+      await pressButton('Submit');
+      await expectText('Sent for review');
+      expect(await listReviewItems()).toEqual([]);
+    });
+  });
+
+  test('keeps its end when a start after the end is corrected', async () => {
+    await pickDateOrTime('Start, Date', '2099-06-20');
+    await pickDateOrTime('End, Date', '2099-06-12');
+    await pickDateOrTime('Start, Date', '2099-06-10');
+    expect(listTexts(/Jun 2099$/)).toEqual(['10 Jun 2099', '12 Jun 2099']);
+  });
+
+  test('needs a confirmation if its date is past', async () => {
+    await pickDateOrTime('Start, Date', '2020-06-12');
+    await pressButton('Submit');
+    await expectText('This date is in the past');
+    expect((await submitForReview()).payload.start).toBe('2020-06-12T07:00:00.000Z');
+  });
+
+  test('takes an entry deadline', async () => {
+    await pickDateOrTime('Entry deadline', '2099-06-07');
+    expect((await submitForReview()).payload.registrationDeadline).toBe('2099-06-07');
+  });
+
+  test('shows a "From" price on its row', async () => {
+    await fillField('Entry price', '120,-');
+    await pressRole('checkbox', /^"From"/);
+    await seeder.approveSubmission(await submitForReview());
+    await synchronizeApp();
+    await expectText(/from €120$/);
+  });
+
+  test('repeats weekly until a date, with days tapped off and on', async () => {
+    await pressButton('Weekly until…');
+    await fillField('YYYY-MM-DD', '2099-07-05');
+    await pressButton('Done');
+    await pressRole('checkbox', /, 19 June$/);
+    await pressRole('checkbox', /, 20 June$/);
+    expect((await submitForReview()).seriesDates).toEqual([
+      '2099-06-20',
+      '2099-06-26',
+      '2099-07-03',
+    ]);
+  });
+
+  test('keeps its input while a championship is proposed', async () => {
+    await pressButton(/^Championships:/);
+    await pressButton('Not listed?');
+    await fillField('Name', 'Amber Cup');
+    expect((await submitForReview()).kind).toBe('championship');
+    await expectValue('Title (English)', 'Poznań day');
+  });
+
+  test('closes only itself, without a prompt, after Back during a slow save', async () => {
+    const releaseResponses = network.holdResponses(/^POST/);
+    await pressButton('Submit');
+    await expectRequest(/^POST/);
+    await pressButton('Back');
+    await expectText(/^Still saving/);
+    releaseResponses();
+    await expectTexts(/^(No new dates|Discard)/, ['No new dates yet']);
   });
 });
 
@@ -149,21 +231,50 @@ describe('a published event', () => {
     });
   });
 
-  test('gets a cancellation request with a reason', async () => {
+  test('is not submitted unchanged', async () => {
     await openEvent(member);
-    await pressButton('Request cancellation');
-    await fillField('Reason', 'Flooded paddock');
+    await pressButton('Edit event');
+    await pressButton('Submit');
+    await expectText(/^Nothing has changed/);
+  });
+
+  test('takes a note alone', async () => {
+    await openEvent(member);
+    await pressButton('Edit event');
+    await fillField('Note to riders', 'The gate opens at 07:00');
     expect(await submitForReview()).toMatchObject({
-      kind: 'cancellation',
-      targetId: event.id,
-      payload: { reason: 'Flooded paddock' },
+      changedFields: [],
+      payload: { changeNote: 'The gate opens at 07:00' },
     });
+  });
+
+  test("tells a member that a colleague's edit is pending", async () => {
+    await openEvent(member);
+    await seeder.submitEventEdit(await seeder.signInContributor({ organizerId }), event, {
+      priceAmount: 70,
+    });
+    await synchronizeApp();
+    await expectText('Event edit · sent by someone else');
   });
 
   test('can be edited but not cancelled by a submitter who is not a member', async () => {
     const submitter = await seeder.signInContributor();
     await openEvent(submitter, submitter);
     await expectText('Edit event');
-    expect(screen.queryByText('Request cancellation')).toBeNull();
+    expect(screen.queryByText('Change status')).toBeNull();
   });
+});
+
+test('an edit of one date of a series can also change the later dates', async () => {
+  const additionalDates = ['2099-06-09', '2099-06-16'];
+  const event = await seeder.publishEvent({
+    organizerId,
+    ...buildSchedule('2099-06-02'),
+    additionalDates,
+  });
+  await launchApp({ session: member, link: `events/${event.id}` });
+  await pressButton('Edit event');
+  await fillField('Entry price', '70');
+  await pressRole('checkbox', 'Also the later dates (2)');
+  expect((await submitForReview()).seriesDates).toEqual(additionalDates);
 });

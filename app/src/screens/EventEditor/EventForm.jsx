@@ -1,102 +1,75 @@
-import { BIKE_CLASSES, DEFAULT_CURRENCY, EVENT_TYPES } from '@amberlap/shared';
-import { useTranslation } from 'react-i18next';
-import { ChoiceField } from '../../components/forms/ChoiceField.jsx';
+import { eventInputSchema } from '@amberlap/shared';
+import { useWatch } from 'react-hook-form';
+import { useSelector } from 'react-redux';
+import { ScheduleFields } from '../../components/events/ScheduleFields.jsx';
 import { FormScreen } from '../../components/forms/FormScreen.jsx';
-import { LocalizedTextField } from '../../components/forms/LocalizedTextField.jsx';
-import { SelectField } from '../../components/forms/SelectField.jsx';
-import { TextField } from '../../components/forms/TextField.jsx';
-import { removeBlankUrls, UrlListField } from '../../components/forms/UrlListField.jsx';
 import { useEditorForm } from '../../components/forms/useEditorForm.js';
+import { Notice } from '../../components/Notice.jsx';
 import { SubmissionNotice } from '../../components/submissions/SubmissionNotice.jsx';
-import { submissionsApi } from '../../data/api/submissionsApi.js';
-import { formatChampionship } from '../../i18n/formatters.js';
-import { listNameOptions, listOptions } from '../../i18n/listOptions.js';
+import { useTargetId } from '../../components/submissions/useTargetId.js';
+import { selectEvent, selectTracksById } from '../../data/slices/catalog.js';
+import { useFormatOptions } from '../../hooks/useFormatOptions.js';
+import { formatEventName } from '../../i18n/formatters.js';
+import { createScheduleFormSchema } from '../../rules/scheduleValues.js';
+import { ChangeFields, DetailFields, TitleFields } from './EventFields.jsx';
 import {
-  clearDates,
-  createEventFormSchema,
+  fromPayload,
+  fromPublishedEvent,
   getDaySpan,
-  toEventFieldName,
-  toEventFormValues,
+  listFirstDates,
+  toDuplicateValues,
 } from './eventFormValues.js';
-import { ScheduleFields } from './ScheduleFields.jsx';
+import { MoreDatesField } from './MoreDatesField.jsx';
+import { useEventSubmission } from './useEventSubmission.js';
 
-const CURRENCIES = [DEFAULT_CURRENCY, 'PLN', 'SEK', 'CZK'];
-
-export function EventForm({ source, publishedEvent, isDuplicate, submission, references }) {
-  const { tracks, organizers, championships } = references;
-  const { t } = useTranslation();
-  const sourceValues = toEventFormValues(source, tracks);
-  const form = useEditorForm(isDuplicate ? clearDates(sourceValues) : sourceValues, {
-    toFieldName: toEventFieldName,
+/** `record` and `submission` are from useWorkingCopy. The other props are the route's params. */
+export function EventForm({ eventId, isDuplicate, organizerId, record, submission }) {
+  const options = useFormatOptions();
+  const tracks = useSelector(selectTracksById);
+  const targetId = useTargetId(isDuplicate ? undefined : eventId);
+  const publishedEvent = useSelector(state => selectEvent(state, targetId));
+  const sourceValues =
+    record && !submission
+      ? fromPublishedEvent(record, tracks)
+      : fromPayload(submission?.payload ?? { organizerId }, tracks);
+  const form = useEditorForm(isDuplicate ? toDuplicateValues(sourceValues) : sourceValues, {
+    schema: createScheduleFormSchema(eventInputSchema, tracks),
   });
-  const [submitEvent] = submissionsApi.submitEvent.useMutation();
+  const { saveDraft, submitEvent } = useEventSubmission(form, { targetId, publishedEvent });
+  const [start, additionalDates, baseRevision] = useWatch({
+    control: form.methods.control,
+    name: ['start', 'additionalDates', 'baseRevision'],
+  });
 
-  const eventId = publishedEvent?.id ?? submission?.targetId;
-  // A draft from before its event was published is based on the first revision.
-  const baseRevision = publishedEvent?.revision ?? 0;
-  const currencies = [...new Set([...CURRENCIES, sourceValues.priceCurrency])];
-
-  async function saveEvent(isDraft) {
-    removeBlankUrls(form, 'registrationUrls');
-    const isSaved = await form.submitValues(createEventFormSchema(tracks, isDraft), input =>
-      submitEvent({ eventId, data: { ...input, isDraft, baseRevision } }),
-    );
-    if (isSaved) form.closeForm(isDraft ? 'eventEditor.draftSaved' : 'submission.sent');
-  }
+  const { t } = options;
+  const count = publishedEvent ? 1 : listFirstDates(start.date, additionalDates).length;
 
   return (
     <FormScreen
       form={form}
       title={t(publishedEvent ? 'eventEditor.editTitle' : 'eventEditor.newTitle')}
-      submitLabel={t('submission.submit')}
-      onSubmit={() => saveEvent(false)}
-      secondaryAction={{ label: t('eventEditor.saveDraft'), onPress: () => saveEvent(true) }}
+      submitLabel={count > 1 ? t('series.submit', { count }) : t('submission.submit')}
+      onSubmit={submitEvent}
+      secondaryAction={{ label: t('eventEditor.saveDraft'), onPress: saveDraft }}
     >
-      <SubmissionNotice submission={submission} publishedRecord={publishedEvent} />
-      <LocalizedTextField name="title" label={t('field.title')} hint={t('eventEditor.titleHint')} />
-      <ChoiceField
-        name="type"
-        label={t('field.type')}
-        options={listOptions(EVENT_TYPES, 'eventType', t)}
+      {publishedEvent && baseRevision === undefined && (
+        <Notice
+          tone="warning"
+          title={formatEventName(publishedEvent, options)}
+          text={t('eventEditor.publishedSince')}
+        />
+      )}
+      {!isDuplicate && (
+        <SubmissionNotice submission={submission} publishedRecord={publishedEvent} />
+      )}
+      <TitleFields />
+      <ScheduleFields
+        defaultDaySpan={getDaySpan(sourceValues)}
+        initialDate={sourceValues.start.date}
       />
-      <SelectField name="trackId" label={t('field.track')} options={listNameOptions(tracks)} />
-      <ScheduleFields defaultDaySpan={getDaySpan(sourceValues) ?? 0} />
-      <SelectField
-        name="organizerId"
-        label={t('field.organizer')}
-        options={listNameOptions(organizers)}
-      />
-      <ChoiceField
-        name="classes"
-        label={t('field.classes')}
-        options={listOptions(BIKE_CLASSES, 'bikeClass', t)}
-      />
-      <SelectField
-        name="championshipIds"
-        label={t('field.championships')}
-        options={championships.map(championship => ({
-          value: championship.id,
-          label: formatChampionship(championship),
-        }))}
-      />
-      <TextField
-        name="priceAmount"
-        label={t('field.price')}
-        hint={t('eventEditor.priceHint')}
-        keyboard="decimal"
-      />
-      <ChoiceField
-        name="priceCurrency"
-        label={t('field.currency')}
-        options={currencies.map(code => ({ value: code, label: code }))}
-      />
-      <LocalizedTextField
-        name="info"
-        label={t('field.info')}
-        hint={t('form.fallbackHint')}
-        isMultiline
-      />
-      <UrlListField name="registrationUrls" label={t('field.registrationUrls')} />
+      {!publishedEvent && <MoreDatesField startDate={start.date} />}
+      <DetailFields />
+      {publishedEvent && <ChangeFields event={publishedEvent} />}
     </FormScreen>
   );
 }

@@ -1,75 +1,65 @@
 import {
-  BALTIC_TIME_ZONE,
   countDaysBetween,
   DEFAULT_CURRENCY,
   eventDraftInputSchema,
-  eventInputSchema,
-  exceedsMaxDuration,
-  getLocalDate,
-  getLocalTime,
-  toInstant,
+  validateInput,
 } from '@amberlap/shared';
-import { z } from 'zod';
 import { toLocalizedValues } from '../../components/forms/LocalizedTextField.jsx';
+import { toScheduleInput, toScheduleValues } from '../../rules/scheduleValues.js';
 
-// The form holds `start` and `end` as wall-clock `{ date, time }`, so they are the track's local
-// time whichever track is selected.
-const getTimeZone = (trackId, tracks) =>
-  tracks.find(({ id }) => id === trackId)?.timeZone ?? BALTIC_TIME_ZONE;
-
-/** `source` is an event, the payload of a submission, or some of their fields. */
-export function toEventFormValues(source, tracks) {
-  const timeZone = getTimeZone(source.trackId, tracks);
-  const toWallClock = (instant, defaultTime) =>
-    instant
-      ? { date: getLocalDate(instant, timeZone), time: getLocalTime(instant, timeZone) }
-      : { date: '', time: defaultTime };
-
-  return {
-    title: toLocalizedValues(source.title),
-    type: source.type ?? null,
-    trackId: source.trackId ?? null,
-    organizerId: source.organizerId ?? null,
-    championshipIds: source.championshipIds ?? [],
-    classes: source.classes ?? [],
-    start: toWallClock(source.start, '09:00'),
-    end: toWallClock(source.end, '18:00'),
-    priceAmount: String(source.priceAmount ?? ''),
-    priceCurrency: source.priceCurrency ?? DEFAULT_CURRENCY,
-    info: toLocalizedValues(source.info),
-    registrationUrls: (source.registrationUrls ?? []).map(url => ({ url })),
-  };
-}
-
-export const clearDates = values => ({
-  ...values,
-  start: { ...values.start, date: '' },
-  end: { ...values.end, date: '' },
+/** `payload` is that of a submission, or some of its fields. A draft has the values as typed. */
+export const fromPayload = (payload, tracks) => ({
+  baseRevision: payload.baseRevision,
+  title: toLocalizedValues(payload.title),
+  type: payload.type ?? null,
+  ...toScheduleValues(payload, tracks),
+  additionalDates: payload.additionalDates ?? [],
+  organizerId: payload.organizerId ?? null,
+  classes: payload.classes ?? [],
+  championshipIds: payload.championshipIds ?? [],
+  priceAmount: String(payload.priceAmount ?? ''),
+  priceCurrency: payload.priceCurrency ?? DEFAULT_CURRENCY,
+  isMinimumPrice: payload.isMinimumPrice ?? false,
+  registrationUrls: payload.registrationUrls ?? [],
+  info: toLocalizedValues(payload.info),
+  changeNote: payload.changeNote ?? '',
+  shouldApplyToSeries: payload.shouldApplyToSeries ?? false,
+  ...payload.formValues,
 });
 
-/** Returns the days from the start date to the end date, or undefined if either is missing. */
+/** The published note belongs to an earlier edit, so the form starts without one. */
+export const fromPublishedEvent = (event, tracks) =>
+  fromPayload({ ...event, baseRevision: event.revision, changeNote: null }, tracks);
+
+/** Returns the values of a new event with the same content and times, and no dates. */
+export const toDuplicateValues = values => ({
+  ...values,
+  baseRevision: undefined,
+  start: { ...values.start, date: null },
+  end: { ...values.end, date: null },
+  additionalDates: [],
+  registrationDeadline: null,
+  changeNote: '',
+  shouldApplyToSeries: false,
+});
+
 export const getDaySpan = ({ start, end }) =>
-  start.date && end.date ? Math.max(0, countDaysBetween(start.date, end.date)) : undefined;
+  start.date && end.date ? Math.max(0, countDaysBetween(start.date, end.date)) : 0;
 
-/** Returns the schema that turns form values into the request body. */
-export function createEventFormSchema(tracks, isDraft) {
-  function toInput(values) {
-    const timeZone = getTimeZone(values.trackId, tracks);
-    const fromWallClock = ({ date, time }) => (date ? toInstant(date, time, timeZone) : null);
-    return {
-      ...values,
-      start: fromWallClock(values.start),
-      end: fromWallClock(values.end),
-      registrationUrls: values.registrationUrls.map(({ url }) => url),
-    };
-  }
+/** Lists the first date of every event that the form would create, earliest first. */
+export const listFirstDates = (startDate, additionalDates) =>
+  [...new Set([startDate, ...additionalDates])].filter(Boolean).sort();
 
-  const completeSchema = eventInputSchema.refine(
-    event => !exceedsMaxDuration(event, getTimeZone(event.trackId, tracks)),
-    { path: ['end'], error: 'durationTooLong' },
-  );
-  return z.preprocess(toInput, isDraft ? eventDraftInputSchema : completeSchema);
+/** A draft needs a valid title. Any other invalid field is kept only in `formValues`. */
+export function toDraftInput(values, tracks) {
+  const input = toScheduleInput(values, tracks);
+  const { fieldErrors = {} } = validateInput(eventDraftInputSchema, input);
+  const invalidNames = Object.keys(fieldErrors).map(path => path.split('.')[0]);
+  const validEntries = Object.entries(input).filter(([name]) => !invalidNames.includes(name));
+  return {
+    ...Object.fromEntries(validEntries),
+    title: values.title,
+    formValues: values,
+    isDraft: true,
+  };
 }
-
-/** Maps a path in the request body to the name of its form field. */
-export const toEventFieldName = fieldPath => fieldPath.replace(/^registrationUrls\.\d+$/, '$&.url');

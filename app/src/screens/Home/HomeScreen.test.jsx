@@ -1,14 +1,24 @@
 import { screen } from '@testing-library/react-native';
 import { buildRelativeSchedule, buildSchedule } from '../../../../dev/builders.js';
-import { expectText, listTexts, pressButton, pressRole } from '../../../test/actions.js';
+import {
+  expectText,
+  expectTexts,
+  fillField,
+  listTexts,
+  pressButton,
+  pressRole,
+} from '../../../test/actions.js';
 import {
   enterForeground,
   launchApp,
+  launchSynchronized,
   MARKUP_TEXT,
   network,
   platform,
+  relaunchOffline,
   seeder,
   setDeviceTime,
+  synchronizeApp,
 } from '../../../test/fixture.js';
 
 const publishAt = (title, trackName, fields) =>
@@ -87,6 +97,25 @@ describe('filters', () => {
     await expectText('No upcoming events match these filters.');
   });
 
+  test('a class lists the events that have it', async () => {
+    await publishAt('Small race', 'Porsche Ring', { classes: ['pitbike', '600cc'] });
+    await launchWithFilters('Pit bike');
+    expect(listTexts(/ (race|training)$/)).toEqual(['Small race']);
+  });
+
+  test('are still named in one line after a restart', async () => {
+    await launchWithFilters('Estonia', 'Races', '600cc');
+    await synchronizeApp();
+    await launchApp();
+    await expectText('Races · Estonia · 600cc');
+  });
+
+  test('Clear removes all of them', async () => {
+    await launchWithFilters('Estonia', 'Races');
+    await pressButton('Clear filters');
+    expect(listTexts(/ (race|training)$/)).toHaveLength(3);
+  });
+
   test('Other countries lists the events outside the Baltic states', async () => {
     await launchWithFilters('Other countries');
     expect(listTexts(/ (race|training)$/)).toEqual(['Polish race']);
@@ -105,7 +134,7 @@ test.each([
 
 test('a server error offers a retry and is not shown as offline', async () => {
   await seeder.publishEvent();
-  network.replaceResponses(/GET \/events/, { status: 500 });
+  network.replaceResponses(/GET \/catalog/, { status: 500 });
   await launchApp();
   await expectText("Couldn't load this");
   expect(screen.queryByText(/^Offline/)).toBeNull();
@@ -114,4 +143,44 @@ test('a server error offers a retry and is not shown as offline', async () => {
   await pressButton('Try again');
 
   await expectText('Round 1');
+});
+
+test('the Live card has the start time', async () => {
+  await seeder.publishEvent(buildSchedule('2099-06-12'));
+  setDeviceTime('2099-06-12T05:00Z');
+  await launchApp();
+  await expectText('12 Jun · 10:00 · Biķernieku trase');
+});
+
+test('a postponed event stays listed after its old date', async () => {
+  await seeder.postponeEvent(await seeder.publishEvent(buildRelativeSchedule(-3)));
+  await launchApp();
+  await expectTexts(/^(New date|Round)/, ['New date to be announced', 'Round 1']);
+});
+
+test.each([
+  ['a title in another language', 'ETAPAS'],
+  ['the organizer', 'amk'],
+  ['the track', 'ziedas'],
+  ['the town', 'kacergine'],
+  ['the championship', 'gintaro taure'],
+  ['words of several fields', 'nemuno round'],
+])('offline, search finds an event by %s', async (description, searchText) => {
+  const cup = await seeder.callApi(seeder.moderator, 'POST /championships', {
+    name: 'Gintaro taurė',
+    season: 2099,
+  });
+  await seeder.publishEvent();
+  await publishAt('Round 2', 'Nemuno žiedas', {
+    title: { en: 'Round 2', lt: '2 etapas' },
+    organizerId: (await seeder.publishOrganizer({ name: 'A.M.K. Racing' })).id,
+    championshipIds: [cup.id],
+  });
+  await launchSynchronized();
+  await relaunchOffline();
+
+  await pressButton('Search');
+  await fillField('Event, organizer, track or town', searchText);
+
+  expect(listTexts(/^Round/)).toEqual(['Round 2']);
 });

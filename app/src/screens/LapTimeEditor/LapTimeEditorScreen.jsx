@@ -1,13 +1,19 @@
+import { useSelector } from 'react-redux';
 import { useEditorData } from '../../components/forms/useEditorData.js';
 import { QueryScreen } from '../../components/layout/QueryScreen.jsx';
-import { tracksApi } from '../../data/api/tracksApi.js';
-import { useOwnQuery } from '../../data/useCachedQuery.js';
+import { selectTrack } from '../../data/slices/catalog.js';
+import { useRecordQuery, useScreenQuery } from '../../hooks/queryHooks.js';
 import { LapTimeForm } from './LapTimeForm.jsx';
 
+/** The optional param `lapDate` is the date of the event at which a new time was set. */
 export function LapTimeEditorScreen({ route }) {
-  const query = useOwnQuery(tracksApi.getOwnLapTimes);
-  const lapTimes = useEditorData(query);
+  const { trackId, lapDate } = route.params;
+  const trackQuery = useRecordQuery(useSelector(state => selectTrack(state, trackId)));
+  const lapTimesQuery = useScreenQuery('getOwnLapTimes');
+  const track = useEditorData(trackQuery.data);
+  const lapTimes = useEditorData(lapTimesQuery.data);
 
-  if (!lapTimes) return <QueryScreen query={query} />;
-  return <LapTimeForm track={route.params.track} lapTimes={lapTimes} />;
+  if (!track) return <QueryScreen query={trackQuery} />;
+  if (!lapTimes) return <QueryScreen query={lapTimesQuery} />;
+  return <LapTimeForm track={track} lapTimes={lapTimes} lapDate={lapDate} />;
 }

@@ -5,24 +5,24 @@ import {
   nameField,
   parseLapTime,
 } from '@amberlap/shared';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { z } from 'zod';
+import { useConfirmation } from '../../components/ConfirmProvider.jsx';
 import { ChoiceField } from '../../components/forms/ChoiceField.jsx';
-import { DatePickerButton } from '../../components/forms/DatePickerButton.jsx';
+import { DateField } from '../../components/forms/DateField.jsx';
 import { DisplayNameField } from '../../components/forms/DisplayNameField.jsx';
-import { FieldFrame } from '../../components/forms/FieldFrame.jsx';
 import { FormScreen } from '../../components/forms/FormScreen.jsx';
 import { TextField } from '../../components/forms/TextField.jsx';
 import { useEditorForm } from '../../components/forms/useEditorForm.js';
-import { useField } from '../../components/forms/useField.js';
 import { Notice } from '../../components/Notice.jsx';
-import { useConfirmedMutation } from '../../components/useConfirmedMutation.js';
-import { accountApi } from '../../data/api/accountApi.js';
-import { tracksApi } from '../../data/api/tracksApi.js';
+import { useConfirmedRequest } from '../../components/useConfirmedRequest.js';
+import { callMutation } from '../../data/api/api.js';
 import { selectToday } from '../../data/slices/clock.js';
 import { selectUser } from '../../data/slices/session.js';
 import { listOptions } from '../../i18n/listOptions.js';
+import { saveDisplayName } from '../../services/session.js';
 
 const lapTimeTextField = z.string().transform((text, context) => {
   const { timeMs, errorCode } = parseLapTime(text);
@@ -30,63 +30,69 @@ const lapTimeTextField = z.string().transform((text, context) => {
   return timeMs;
 });
 
-function DateField({ today }) {
-  const { t } = useTranslation();
-  const { value, setValue, errorCode } = useField('setOn');
-
-  return (
-    <FieldFrame label={t('field.date')} errorCode={errorCode}>
-      <DatePickerButton
-        mode="date"
-        label={t('field.date')}
-        value={value}
-        maximumDate={today}
-        onChange={setValue}
-      />
-    </FieldFrame>
-  );
-}
-
 /** `lapTimes` are the user's own, newest first. */
-export function LapTimeForm({ track, lapTimes }) {
+export function LapTimeForm({ track, lapTimes, lapDate }) {
   const { t } = useTranslation();
   const today = useSelector(state => selectToday(state, track.timeZone));
   const savedName = useSelector(selectUser)?.displayName;
   const lapTime = lapTimes.find(({ trackId }) => trackId === track.id);
   // Riders mostly have one bike, so a new entry starts with that of their newest one.
   const bikeSource = lapTime ?? lapTimes[0];
-  const form = useEditorForm({
-    displayName: savedName ?? '',
-    timeMs: lapTime ? formatLapTime(lapTime.timeMs) : '',
-    bike: bikeSource?.bike ?? '',
-    class: bikeSource?.class ?? null,
-    setOn: lapTime?.setOn ?? today,
-  });
-  const [updateUser] = accountApi.updateUser.useMutation();
-  const [saveLapTime] = tracksApi.saveLapTime.useMutation();
-  const deleteLapTime = useConfirmedMutation(tracksApi.deleteOwnLapTime);
+  const newLapDate = lapDate ?? today;
+  const form = useEditorForm(
+    {
+      displayName: savedName ?? '',
+      timeMs: lapTime ? formatLapTime(lapTime.timeMs) : '',
+      bike: bikeSource?.bike ?? '',
+      class: bikeSource?.class ?? null,
+      setOn: lapTime?.setOn ?? newLapDate,
+    },
+    {
+      schema: createLapTimeInputSchema(today).extend({
+        timeMs: lapTimeTextField,
+        displayName: nameField,
+      }),
+    },
+  );
+  const confirmAction = useConfirmation();
+  const runRequest = useConfirmedRequest();
+  const [isDatePicked, setIsDatePicked] = useState(false);
 
-  async function sendInput({ displayName, ...data }) {
-    const nameResult = savedName ? {} : await updateUser({ displayName });
-    return nameResult.error ? nameResult : saveLapTime({ trackId: track.id, data });
+  const trackId = track.id;
+
+  // Another time is another lap, so it does not keep the old lap's date.
+  function handleTimeChange(text) {
+    if (!lapTime || isDatePicked) return;
+    form.methods.setValue(
+      'setOn',
+      parseLapTime(text).timeMs === lapTime.timeMs ? lapTime.setOn : newLapDate,
+    );
   }
 
-  async function handleSave() {
-    const schema = createLapTimeInputSchema(today).extend({
-      timeMs: lapTimeTextField,
-      displayName: nameField,
+  const confirmSlowerTime = () =>
+    confirmAction({
+      title: t('lapTime.slowerTitle'),
+      message: t('lapTime.slowerMessage', { time: formatLapTime(lapTime.timeMs) }),
+      confirmLabel: t('lapTime.replace'),
     });
-    if (await form.submitValues(schema, sendInput)) form.closeForm('common.saved');
-  }
+
+  const saveLapTime =
+    ({ displayName, ...data }) =>
+    async dispatch => {
+      if (data.timeMs > lapTime?.timeMs && !(await confirmSlowerTime())) return undefined;
+      const nameResult = savedName ? {} : await dispatch(saveDisplayName(displayName));
+      return nameResult.error
+        ? nameResult
+        : dispatch(callMutation('saveLapTime', { trackId, data }));
+    };
 
   async function handleDelete() {
-    const successKey = 'common.removed';
     const prompt = {
       title: t('lapTime.removeTitle'),
       message: t('lapTime.deleteMessage'),
       confirmLabel: t('common.remove'),
     };
-    if (await deleteLapTime(track.id, { ...prompt, successKey })) form.closeForm(successKey);
+    if (await runRequest(callMutation('deleteOwnLapTime', { trackId }), prompt)) form.closeForm();
   }
 
   return (
@@ -94,7 +100,7 @@ export function LapTimeForm({ track, lapTimes }) {
       form={form}
       title={t('lapTime.title')}
       submitLabel={t('common.save')}
-      onSubmit={handleSave}
+      onSubmit={form.handleSave(saveLapTime, 'common.saved')}
       secondaryAction={
         lapTime && { label: t('common.delete'), variant: 'danger', onPress: handleDelete }
       }
@@ -106,6 +112,7 @@ export function LapTimeForm({ track, lapTimes }) {
         label={t('field.lapTime')}
         hint={t('lapTime.formatHint')}
         keyboard="decimal"
+        onValueChange={handleTimeChange}
       />
       <TextField name="bike" label={t('field.bike')} keyboard="name" />
       <ChoiceField
@@ -113,7 +120,12 @@ export function LapTimeForm({ track, lapTimes }) {
         label={t('field.class')}
         options={listOptions(BIKE_CLASSES, 'bikeClass', t)}
       />
-      <DateField today={today} />
+      <DateField
+        name="setOn"
+        label={t('field.date')}
+        maximumDate={today}
+        onValueChange={() => setIsDatePicked(true)}
+      />
     </FormScreen>
   );
 }

@@ -6,15 +6,14 @@ import { useField } from '../../components/forms/useField.js';
 import { useImagePicker } from '../../components/forms/useImagePicker.js';
 import { WrapRow } from '../../components/layout/WrapRow.jsx';
 import { usePlatform } from '../../runtime/RuntimeContext.js';
-import { radii } from '../../theme/dimensions.js';
-import { createStyleHook } from '../../theme/index.js';
+import { createStyleHook, radii } from '../../theme/index.js';
 
 export function ImageField() {
   const { t } = useTranslation();
   const { Image } = usePlatform();
   const styles = useStyles();
   const { value: image, setValue, errorCode, setErrorCode } = useField('file');
-  const pickImage = useImagePicker({ isSquare: false, onError: setErrorCode });
+  const pickImage = useImagePicker({ isLogo: false, onError: setErrorCode });
 
   async function chooseImage() {
     const pickedImage = await pickImage();

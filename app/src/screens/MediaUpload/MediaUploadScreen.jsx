@@ -1,4 +1,10 @@
-import { FILE_MEDIA_KINDS, MEDIA_KINDS, mediaInputSchema, URL_MEDIA_KINDS } from '@amberlap/shared';
+import {
+  FILE_MEDIA_KINDS,
+  MAX_URL_LENGTH,
+  MEDIA_KINDS,
+  mediaInputSchema,
+  URL_MEDIA_KINDS,
+} from '@amberlap/shared';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,9 +15,10 @@ import { TextField } from '../../components/forms/TextField.jsx';
 import { UploadProgress } from '../../components/forms/UploadProgress.jsx';
 import { useEditorForm } from '../../components/forms/useEditorForm.js';
 import { SubmissionNotice } from '../../components/submissions/SubmissionNotice.jsx';
-import { submissionsApi } from '../../data/api/submissionsApi.js';
+import { useTargetId } from '../../components/submissions/useTargetId.js';
+import { callMutation } from '../../data/api/api.js';
 import { listOptions } from '../../i18n/listOptions.js';
-import { EventSelectField, FixedEvent } from './EventFields.jsx';
+import { EventField } from './EventField.jsx';
 import { ImageField } from './ImageField.jsx';
 
 // Keeps only the source that the selected kind uses; for results, an image replaces the link.
@@ -23,33 +30,25 @@ function selectSource({ file, url, ...values }) {
 
 const formSchema = z.preprocess(selectSource, mediaInputSchema);
 
-/** Params: `eventId` fixes the event; `submission` is a rejected one to correct. */
+/** Params: `eventId` fixes the event; `submission` is an open one to replace. */
 export function MediaUploadScreen({ route }) {
   const { eventId = null, submission } = route.params ?? {};
   const { t } = useTranslation();
-  const form = useEditorForm({
-    eventId,
-    kind: submission?.payload.kind ?? 'photo',
-    url: submission?.payload.url ?? '',
-    file: null,
-  });
+  const targetId = useTargetId(submission?.targetId);
+  const { kind = 'photo', url, caption } = submission?.payload ?? {};
+  // An upload can take minutes, and continues after the screen closes.
+  const form = useEditorForm(
+    { eventId, kind, url: url ?? '', caption: caption ?? '', file: null },
+    { schema: formSchema, canLeaveWhileSending: true },
+  );
   const values = useWatch({ control: form.methods.control });
-  const [submitMedia] = submissionsApi.submitMedia.useMutation();
-  const [withdrawSubmission] = submissionsApi.withdrawSubmission.useMutation();
   const [progress, setProgress] = useState(0);
 
   const source = selectSource(values);
 
-  async function handleSubmit() {
+  function submitMedia(input) {
     setProgress(0);
-    if (
-      !(await form.submitValues(formSchema, parts =>
-        submitMedia({ parts, onProgress: setProgress }),
-      ))
-    )
-      return;
-    if (submission) withdrawSubmission(submission.id);
-    form.closeForm('submission.sent');
+    return callMutation('submitMedia', { parts: { ...input, targetId }, onProgress: setProgress });
   }
 
   return (
@@ -57,19 +56,22 @@ export function MediaUploadScreen({ route }) {
       form={form}
       title={t('hub.addMedia')}
       submitLabel={t('submission.submit')}
-      onSubmit={handleSubmit}
+      onSubmit={form.handleSave(submitMedia, 'submission.sent')}
     >
       <SubmissionNotice submission={submission} />
-      {eventId ? <FixedEvent eventId={eventId} /> : <EventSelectField />}
+      <EventField fixedEventId={eventId} />
       <ChoiceField
         name="kind"
         label={t('field.type')}
         hint={t(`mediaHint.${values.kind}`)}
         options={listOptions(MEDIA_KINDS, 'mediaKind', t)}
       />
-      {form.isSubmitting && source.file && <UploadProgress progress={progress} />}
+      {form.isSending && source.file && <UploadProgress progress={progress} />}
       {FILE_MEDIA_KINDS.includes(values.kind) && <ImageField />}
-      {source.url !== null && <TextField name="url" label={t('contact.other')} keyboard="url" />}
+      {source.url !== null && (
+        <TextField name="url" label={t('field.url')} maxLength={MAX_URL_LENGTH} keyboard="url" />
+      )}
+      <TextField name="caption" label={t('field.caption')} hint={t('media.captionHint')} />
     </FormScreen>
   );
 }

@@ -82,3 +82,13 @@ test('a failed upload can be retried at once', async () => {
   network.restore();
   expect((await submitForReview()).kind).toBe('media');
 });
+
+test('a retry after a lost response leaves one submission', async () => {
+  await chooseImage();
+  network.loseResponses(/^POST/);
+  await pressButton('Submit');
+  await expectText("Couldn't save, try again");
+  network.restore();
+  await fillField('Caption', 'Turn 1');
+  expect((await submitForReview()).payload.caption).toBe('Turn 1');
+});

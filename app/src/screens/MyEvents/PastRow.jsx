@@ -3,13 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../../components/controls/RoundButton.jsx';
 import { EventRow } from '../../components/events/EventRow.jsx';
-import { tracksApi } from '../../data/api/tracksApi.js';
-import { useOwnQuery } from '../../data/useCachedQuery.js';
 
-export function PastRow({ event }) {
+export function PastRow({ event, lapTimes }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: lapTimes } = useOwnQuery(tracksApi.getOwnLapTimes);
 
   const { track } = event;
   const lapTime = lapTimes?.find(({ trackId }) => trackId === track.id);
@@ -24,7 +21,9 @@ export function PastRow({ event }) {
       variant="background"
       icon={lapTime ? 'timer-outline' : 'timer-plus-outline'}
       label={`${t(lapTime ? 'lapTime.edit' : 'lapTime.record')}: ${track.name}`}
-      onPress={() => navigation.navigate('LapTimeEditor', { track })}
+      onPress={() =>
+        navigation.navigate('LapTimeEditor', { trackId: track.id, lapDate: event.lastDate })
+      }
     />
   );
   return <EventRow event={event} detail={lapTimes && detail} action={lapTimeButton} />;

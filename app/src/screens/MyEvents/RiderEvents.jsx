@@ -1,4 +1,3 @@
-import { isScheduled } from '@amberlap/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,60 +8,60 @@ import { MonthSection } from '../../components/events/MonthSection.jsx';
 import { EmptyState } from '../../components/layout/EmptyState.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { ScreenList } from '../../components/layout/ScreenList.jsx';
-import { attendanceApi } from '../../data/api/attendanceApi.js';
-import { selectAttendedEvents } from '../../data/slices/attendance.js';
-import { selectPhaseGetter } from '../../data/slices/clock.js';
-import { useOwnQuery } from '../../data/useCachedQuery.js';
+import { selectIsAttendanceKnown } from '../../data/slices/attendance.js';
+import { selectIsCalendarAutomatic } from '../../data/slices/calendarLinks.js';
+import { useCatalogQuery, useScreenQuery } from '../../hooks/queryHooks.js';
 import { joinDetails } from '../../i18n/formatters.js';
-import { addToCalendar } from '../../services/calendarEntries.js';
-import { buildPastItems, buildUpcomingItems, splitEvents } from './buildItems.js';
-import { NextEventCard } from './NextEventCard.jsx';
+import { toggleAutomaticEntries } from '../../services/calendarEntries.js';
+import { buildPastItems, buildUpcomingItems } from './buildItems.js';
 import { PastRow } from './PastRow.jsx';
 import { SeasonCard } from './SeasonCard.jsx';
-import { UpcomingRow } from './UpcomingRow.jsx';
+import { UpcomingItem } from './UpcomingItem.jsx';
+import { useListedEvents } from './useListedEvents.js';
 
 const ITEM_COMPONENTS = {
   month: MonthSection,
-  next: NextEventCard,
-  upcoming: UpcomingRow,
+  next: UpcomingItem,
+  upcoming: UpcomingItem,
   season: SeasonCard,
   past: PastRow,
 };
-
-function renderItem(item) {
-  const ItemComponent = ITEM_COMPONENTS[item.kind];
-  return <ItemComponent {...item} />;
-}
 
 export function RiderEvents() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const attendanceQuery = useOwnQuery(attendanceApi.getAttendedEvents);
-  const events = useSelector(selectAttendedEvents);
-  const getPhase = useSelector(selectPhaseGetter);
+  const query = useCatalogQuery(useSelector(selectIsAttendanceKnown));
+  const { upcomingEvents, upcomingCount, pastEvents } = useListedEvents();
+  const { data: lapTimes } = useScreenQuery('getOwnLapTimes', undefined, {
+    isEnabled: pastEvents.length > 0,
+  });
+  const isCalendarAutomatic = useSelector(selectIsCalendarAutomatic);
   const [segment, setSegment] = useState('upcoming');
 
-  const { upcomingEvents, pastEvents } = useMemo(
-    () => splitEvents(events ?? [], getPhase),
-    [events, getPhase],
-  );
   const isUpcoming = segment === 'upcoming';
   const items = useMemo(
     () => (isUpcoming ? buildUpcomingItems(upcomingEvents) : buildPastItems(pastEvents)),
     [isUpcoming, upcomingEvents, pastEvents],
   );
-  const calendarEvents = upcomingEvents.filter(isScheduled);
   const segments = [
-    { value: 'upcoming', label: joinDetails([t('common.upcoming'), upcomingEvents.length]) },
+    { value: 'upcoming', label: joinDetails([t('common.upcoming'), upcomingCount]) },
     { value: 'past', label: joinDetails([t('myEvents.past'), pastEvents.length]) },
   ];
 
-  const addAllButton = isUpcoming && calendarEvents.length > 0 && (
+  function renderItem(item) {
+    const ItemComponent = ITEM_COMPONENTS[item.kind];
+    return <ItemComponent {...item} lapTimes={lapTimes} />;
+  }
+
+  const calendarSwitch = (
     <RoundButton
-      icon="calendar-plus"
-      label={t('deviceCalendar.addAll')}
-      onPress={() => dispatch(addToCalendar(calendarEvents))}
+      role="switch"
+      aria-checked={isCalendarAutomatic}
+      icon="calendar-sync-outline"
+      variant={isCalendarAutomatic ? 'accent' : 'surface'}
+      label={t('deviceCalendar.automatic')}
+      onPress={() => dispatch(toggleAutomaticEntries())}
     />
   );
   const emptyState = isUpcoming ? (
@@ -77,9 +76,9 @@ export function RiderEvents() {
   );
 
   return (
-    <Screen isTab title={t('myEvents.title')} actions={addAllButton}>
+    <Screen isTab title={t('myEvents.title')} actions={calendarSwitch}>
       <ScreenList
-        query={{ ...attendanceQuery, data: events }}
+        query={query}
         items={items}
         renderItem={renderItem}
         header={<SegmentedControl options={segments} selection={segment} onChange={setSegment} />}

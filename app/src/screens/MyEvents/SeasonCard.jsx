@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SummaryCard, SummaryFigures } from '../../components/SummaryCard.jsx';
-import { spacing } from '../../theme/dimensions.js';
+import { spacing } from '../../theme/index.js';
 
 export function SeasonCard({ season, eventCount, dayCount, trackCount }) {
   const { t } = useTranslation();

@@ -1,14 +1,12 @@
 import { isScheduled } from '@amberlap/shared';
-import { groupEventsByMonth } from '../../components/events/groupEventsByMonth.js';
-import { listSeasonEvents, listSeasons } from '../../components/events/seasons.js';
-import { findOverlappingIds } from './findOverlappingIds.js';
-import { summarizeSeason } from './summarizeSeason.js';
+import { groupEventsByMonth } from '../../rules/groupEventsByMonth.js';
+import { listSeasonEvents, listSeasons, summarizeSeason } from '../../rules/seasons.js';
 
-/** Splits events, which are sorted by start. `pastEvents` is newest first. */
-export const splitEvents = (events, getPhase) => ({
-  upcomingEvents: events.filter(event => getPhase(event) !== 'past'),
-  pastEvents: events.filter(event => getPhase(event) === 'past').reverse(),
-});
+const isOverlapping = (event, other) =>
+  other !== event &&
+  [event, other].every(isScheduled) &&
+  other.start < event.end &&
+  event.start < other.end;
 
 const buildMonthItems = (events, buildEventItem) =>
   groupEventsByMonth(events).map(item =>
@@ -17,12 +15,11 @@ const buildMonthItems = (events, buildEventItem) =>
 
 /** Lists the next event that will take place, then the others by month. */
 export function buildUpcomingItems(events) {
-  const overlappingIds = findOverlappingIds(events);
   const buildItem = (event, kind = 'upcoming') => ({
     id: event.id,
     kind,
     event,
-    isOverlapping: overlappingIds.has(event.id),
+    isOverlapping: events.some(other => isOverlapping(event, other)),
   });
 
   const nextEvent = events.find(isScheduled);

@@ -1,3 +1,4 @@
+import { getFeedUrl, toWebcalUrl } from '@amberlap/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -15,12 +16,12 @@ export function SubscribeButton({ organizerId }) {
   const { apiUrl, links } = usePlatform();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
-  const feedUrl = `${apiUrl}/organizers/${organizerId}/calendar.ics?language=${i18n.language}`;
+  const feedUrl = getFeedUrl(apiUrl, organizerId, i18n.language);
 
   const closeDialog = () => setIsDialogOpen(false);
 
-  function subscribe() {
-    if (links.supportsWebcal) dispatch(openLink(feedUrl.replace(/^https?:/, 'webcal:'), feedUrl));
+  function subscribeToFeed() {
+    if (links.supportsWebcal) dispatch(openLink(toWebcalUrl(feedUrl), feedUrl));
     else setIsDialogOpen(true);
   }
 
@@ -41,7 +42,7 @@ export function SubscribeButton({ organizerId }) {
       <RoundButton
         icon="calendar-sync-outline"
         label={t('organizer.subscribe')}
-        onPress={subscribe}
+        onPress={subscribeToFeed}
       />
       {isDialogOpen && (
         <AppDialog title={t('organizer.subscribe')} actions={dialogActions} onDismiss={closeDialog}>

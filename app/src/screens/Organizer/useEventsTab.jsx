@@ -1,28 +1,23 @@
-import { canManageOrganizer } from '@amberlap/shared';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Chips } from '../../components/controls/Chips.jsx';
-import { ChipScroller } from '../../components/controls/ChipScroller.jsx';
-import { PillButton } from '../../components/controls/PillButton.jsx';
-import { groupEventsByMonth } from '../../components/events/groupEventsByMonth.js';
-import { listSeasonEvents, listSeasons } from '../../components/events/seasons.js';
+import { renderEventItem } from '../../components/events/renderEventItem.jsx';
 import { EmptyState } from '../../components/layout/EmptyState.jsx';
 import { selectPhaseGetter } from '../../data/slices/clock.js';
-import { selectUser } from '../../data/slices/session.js';
+import { groupEventsByMonth } from '../../rules/groupEventsByMonth.js';
+import { listSeasonEvents, listSeasons } from '../../rules/seasons.js';
 
 const UPCOMING = 'upcoming';
 
-export function useEventsTab(events, organizerId) {
+/** `events` are those of `allEvents` that match the type filter. */
+export function useEventsTab(events, { allEvents, isFiltered }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const user = useSelector(selectUser);
   const getPhase = useSelector(selectPhaseGetter);
   // UPCOMING or a season.
   const [period, setPeriod] = useState(UPCOMING);
 
-  const seasons = listSeasons(events);
+  const seasons = listSeasons(allEvents);
   const periodEvents =
     period === UPCOMING
       ? events.filter(event => getPhase(event) !== 'past')
@@ -38,30 +33,23 @@ export function useEventsTab(events, organizerId) {
   };
 
   return {
-    items: groupEventsByMonth(periodEvents),
-    emptyState: (
+    viewChips: seasons.length > 0 && (
+      <Chips options={periodOptions} selection={period} onChange={setPeriod} />
+    ),
+    items: groupEventsByMonth(periodEvents, { isUndatedFirst: true }),
+    renderItem: renderEventItem,
+    emptyState: isFiltered ? (
+      <EmptyState
+        icon="filter-off-outline"
+        title={t(period === UPCOMING ? 'home.noMatches' : 'noMatches.season')}
+      />
+    ) : (
       <EmptyState
         icon="calendar-sync-outline"
         title={t('organizer.nothingPlanned')}
         message={t('organizer.nothingPlannedHint')}
         action={showSeasonAction}
       />
-    ),
-    controls: (
-      <>
-        {seasons.length > 0 && (
-          <ChipScroller>
-            <Chips options={periodOptions} selection={period} onChange={setPeriod} />
-          </ChipScroller>
-        )}
-        {canManageOrganizer(user, organizerId) && (
-          <PillButton
-            icon="plus"
-            label={t('organizer.addEvent')}
-            onPress={() => navigation.navigate('EventEditor', { organizerId })}
-          />
-        )}
-      </>
     ),
   };
 }

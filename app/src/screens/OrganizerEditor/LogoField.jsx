@@ -9,15 +9,15 @@ import { useField } from '../../components/forms/useField.js';
 import { useImagePicker } from '../../components/forms/useImagePicker.js';
 import { WrapRow } from '../../components/layout/WrapRow.jsx';
 import { OrganizerLogo } from '../../components/organizers/OrganizerLogo.jsx';
-import { organizersApi } from '../../data/api/organizersApi.js';
+import { api } from '../../data/api/api.js';
 
-/** Uploads a logo as soon as it is cropped. The file stays private until the page is approved. */
+/** Uploads a logo as soon as it is picked. The file stays private until the page is approved. */
 export function LogoField({ organizerId, onUploadingChange }) {
   const { t } = useTranslation();
   const name = useWatch({ name: 'name' });
   const { value: logoPath, setValue, errorCode, setErrorCode } = useField('logoPath');
-  const pickImage = useImagePicker({ isSquare: true, onError: setErrorCode });
-  const [uploadLogo, { isLoading }] = organizersApi.uploadLogo.useMutation();
+  const pickImage = useImagePicker({ isLogo: true, onError: setErrorCode });
+  const [uploadLogo, { isLoading }] = api.endpoints.uploadLogo.useMutation();
   const [progress, setProgress] = useState(0);
 
   async function chooseLogo() {
@@ -37,7 +37,7 @@ export function LogoField({ organizerId, onUploadingChange }) {
   }
 
   return (
-    <FieldFrame label={t('field.logo')} errorCode={errorCode}>
+    <FieldFrame name="logoPath" label={t('field.logoPath')} errorCode={errorCode}>
       <WrapRow>
         <OrganizerLogo organizer={{ name, logoPath }} isUnpublished />
         <PillButton

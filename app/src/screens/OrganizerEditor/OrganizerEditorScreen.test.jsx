@@ -1,22 +1,35 @@
 import { screen } from '@testing-library/react-native';
 import {
+  expectNoText,
   expectText,
+  expectTexts,
+  expectValue,
   fillField,
   listCalls,
+  listReviewItems,
   PNG_FILE,
   pressButton,
   pressRole,
+  selectOption,
   setPickedImage,
   submitForReview,
 } from '../../../test/actions.js';
-import { launchApp, network, platform, seeder, synchronizeApp } from '../../../test/fixture.js';
+import {
+  launchApp,
+  platform,
+  publishManagedOrganizer,
+  seeder,
+  synchronizeApp,
+} from '../../../test/fixture.js';
 
 let organizer;
 let member;
 
 beforeEach(async () => {
-  organizer = await seeder.publishOrganizer({ country: 'LV', socials: [{ url: 't.me/club' }] });
-  member = await seeder.signInContributor({ organizerId: organizer.id });
+  ({ organizer, member } = await publishManagedOrganizer({
+    country: 'LV',
+    socials: [{ url: 't.me/club' }],
+  }));
 });
 
 async function openEditor() {
@@ -38,7 +51,7 @@ test('submits normalized fields, without removed or blank links', async () => {
   await fillField('Phone', '2123 4567');
   await pressRole('radio', 'Description: Lietuvių');
   await fillField('Description (Lietuvių)', 'Treniruotės');
-  await pressButton('Remove link 1');
+  await pressButton('Remove: Link 1');
   await pressButton('Add link');
   await pressButton('Add link');
   await fillField('Link 2', 'instagram.com/club');
@@ -68,6 +81,8 @@ test('the published page is unchanged after submitting', async () => {
 test.each([
   ['Phone', 'call me', /^Enter a phone number/],
   ['Link 1', 'http://club.example', /^Enter an https address/],
+  ['Link 1', 'moto club', /^Enter the account name/],
+  ['Name', 'x'.repeat(121), 'Use at most 120 characters'],
   ['Name', '  ', /^This is required/],
 ])('%s rejects %j at the field', async (label, text, expectedMessage) => {
   await openEditor();
@@ -89,72 +104,110 @@ test('shows the reason for a rejection', async () => {
   await expectText('Use the registered name');
 });
 
-test('starts from the published page when the open edit is outdated', async () => {
-  await submitEdit({ name: 'Outdated' });
-  await seeder.editOrganizer(organizer, { name: 'Newer' });
+test('a pending edit keeps its text after the page has changed', async () => {
+  await submitEdit({ name: 'Renamed' });
+  await seeder.editOrganizer(organizer, { email: 'newer@club.example' });
   await openEditor();
-  expect(await submitPage()).toMatchObject({ name: 'Newer', baseRevision: 1 });
+  await expectValue('Name', 'Renamed');
 });
 
-describe('with an outdated cache and a slow network', () => {
-  let releaseResponses;
+test('a social link can be a network and a handle', async () => {
+  await openEditor();
+  await selectOption('Link 1, Network', 'Instagram');
+  await fillField('Link 1', 'zaibo.moto');
+  expect((await submitPage()).socials).toEqual([
+    { kind: 'instagram', url: 'https://www.instagram.com/zaibo.moto' },
+  ]);
+});
 
-  async function receiveNewerPage() {
-    releaseResponses();
-    await screen.findByDisplayValue('newer@club.example');
-  }
-
+describe('a person to contact', () => {
   beforeEach(async () => {
     await openEditor();
+    await pressButton('Add person');
+    await selectOption('Person 1, Role', 'Timing');
+    await fillField('Person 1, Name', 'Timing office');
+  });
+
+  test("is submitted with a phone number of the page's country", async () => {
+    await fillField('Person 1, Phone', '2123 4567');
+    expect((await submitPage()).contacts).toEqual([
+      { role: 'timing', name: 'Timing office', phone: '+37121234567', email: null },
+    ]);
+  });
+
+  test('needs a phone number or an email address', async () => {
+    await pressButton('Preview');
+    await expectText('Enter a phone number or an email address');
+  });
+
+  test('loses that error when an email address is entered', async () => {
+    await pressButton('Preview');
+    await expectText('Check the marked fields');
+    await fillField('Person 1, Email', 'timing@club.example');
+    await expectNoText('Check the marked fields');
+  });
+});
+
+test('the name of another page is refused, and that page is offered', async () => {
+  await openEditor();
+  await seeder.publishOrganizer({ name: 'Žaibo Trasa' });
+  await fillField('Name', 'zaibo trasa');
+  await pressButton('Preview');
+  await pressButton('Submit');
+  await expectTexts(/^(This name|Žaibo)/, ['This name already exists', 'Žaibo Trasa']);
+});
+
+describe('when a colleague changes the page while the editor is open', () => {
+  async function receiveChanges(changes = { email: 'newer@club.example' }) {
+    await seeder.editOrganizer(organizer, changes);
     await synchronizeApp();
-    await seeder.editOrganizer(organizer, { email: 'newer@club.example' });
-    releaseResponses = network.holdResponses(/^GET/);
-    await openEditor();
+  }
+
+  beforeEach(openEditor);
+
+  test('an untouched form follows the page', async () => {
+    await receiveChanges();
+    await expectValue('Email', 'newer@club.example');
   });
 
-  test('opens with the cached page', () => {
-    expect(screen.getByLabelText('Email')).toHaveDisplayValue('');
-  });
-
-  test('submits the newer revision together with what was typed before it arrived', async () => {
+  test('changes to different fields both survive', async () => {
     await fillField('Name', 'Renamed');
-    await receiveNewerPage();
-    expect(await submitPage()).toMatchObject({
+    await receiveChanges();
+    await submitPage();
+    await seeder.approveSubmission((await listReviewItems())[0]);
+    expect(await seeder.getOrganizer(organizer.id)).toMatchObject({
       name: 'Renamed',
       email: 'newer@club.example',
-      baseRevision: 1,
     });
   });
 
-  test('keeps text typed in a language that is no longer selected', async () => {
-    await fillField('Description (English)', 'Track days');
-    await pressRole('radio', 'Description: Lietuvių');
-    await receiveNewerPage();
-    expect((await submitPage()).description).toEqual({ en: 'Track days' });
+  test('changes to the same list are shown as a conflict', async () => {
+    await pressButton('Remove: Link 1');
+    await receiveChanges({ socials: [{ url: 'x.com/club' }] });
+    await pressButton('Preview');
+    await pressButton('Submit');
+    await expectTexts(/^(Published now|https)/, [
+      'Published now: Social links',
+      'https://x.com/club',
+    ]);
   });
 
-  test('keeps a removed link removed', async () => {
-    await pressButton('Remove link 1');
-    await receiveNewerPage();
-    expect((await submitPage()).socials).toEqual([]);
-  });
-
-  test('still asks before discarding what was typed', async () => {
+  test('it still asks before discarding what was typed', async () => {
     await fillField('Name', 'Renamed');
-    await receiveNewerPage();
+    await receiveChanges();
     await pressButton('Back');
     await expectText('Discard your changes?');
   });
 });
 
 describe('logo', () => {
-  test('is cropped square, uploaded and submitted', async () => {
+  test('is picked as a logo, uploaded and submitted', async () => {
     setPickedImage();
     await openEditor();
     await pressButton('Choose logo');
     await screen.findByLabelText('Remove logo');
     expect((await submitPage()).logoPath).toMatch(/^\/files\//);
-    expect(listCalls('imagePicker')).toEqual(['square crop']);
+    expect(listCalls('imagePicker')).toEqual(['logo']);
   });
 
   test('can be removed', async () => {

@@ -1,55 +1,58 @@
-import { formatPhone, organizerInputSchema } from '@amberlap/shared';
+import { MAX_DESCRIPTION_LENGTH, MAX_URL_LENGTH, organizerInputSchema } from '@amberlap/shared';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { FormScreen } from '../../components/forms/FormScreen.jsx';
-import {
-  LocalizedTextField,
-  toLocalizedValues,
-} from '../../components/forms/LocalizedTextField.jsx';
+import { removeBlankRows } from '../../components/forms/ListField.jsx';
+import { LocalizedTextField } from '../../components/forms/LocalizedTextField.jsx';
+import { mergeOnConflict } from '../../components/forms/mergeOnConflict.js';
 import { SelectField } from '../../components/forms/SelectField.jsx';
 import { TextField } from '../../components/forms/TextField.jsx';
-import { removeBlankUrls, UrlListField } from '../../components/forms/UrlListField.jsx';
 import { useEditorForm } from '../../components/forms/useEditorForm.js';
 import { Notice } from '../../components/Notice.jsx';
 import { ContactList } from '../../components/organizers/ContactList.jsx';
+import { DuplicatePageRow } from '../../components/organizers/DuplicatePageRow.jsx';
 import { OrganizerCard } from '../../components/organizers/OrganizerCard.jsx';
 import { SubmissionNotice } from '../../components/submissions/SubmissionNotice.jsx';
-import { getEditorSource } from '../../components/submissions/submissionRules.js';
-import { submissionsApi } from '../../data/api/submissionsApi.js';
-import { useOrganizerEventsQuery } from '../../data/recordQueries.js';
+import { useTargetId } from '../../components/submissions/useTargetId.js';
+import { selectOrganizer, selectOrganizerEvents } from '../../data/slices/catalog.js';
 import { listCountryOptions } from '../../i18n/countries.js';
+import { submitRecord } from '../../services/contributions.js';
+import { ContactsField } from './ContactsField.jsx';
 import { LogoField } from './LogoField.jsx';
+import { getSource, isBlankContact, isBlankSocial, toFormValues } from './organizerFormValues.js';
+import { SocialsField } from './SocialsField.jsx';
 
-const toFormValues = (source = {}) => ({
-  name: source.name ?? '',
-  country: source.country ?? null,
-  description: toLocalizedValues(source.description),
-  phone: source.phone ? formatPhone(source.phone) : '',
-  email: source.email ?? '',
-  website: source.website ?? '',
-  socials: (source.socials ?? []).map(({ url }) => ({ url })),
-  logoPath: source.logoPath ?? null,
-});
-
-/** `organizer` is the published version, if there is one. */
-export function OrganizerForm({ organizerId, organizer, submission }) {
+/** `record` and `submission` are from useWorkingCopy. */
+export function OrganizerForm({ organizerId, record, submission }) {
   const { t } = useTranslation();
-  const form = useEditorForm(toFormValues(getEditorSource(submission, organizer)));
-  const { data: events = [] } = useOrganizerEventsQuery(organizer?.id);
-  const [submitOrganizer] = submissionsApi.submitOrganizer.useMutation();
-  const [preview, setPreview] = useState(undefined);
+  const navigation = useNavigation();
+  const targetId = useTargetId(organizerId);
+  const selectRecord = state => selectOrganizer(state, targetId);
+  const publishedOrganizer = useSelector(selectRecord);
+  const events = useSelector(state => selectOrganizerEvents(state, targetId));
+  const form = useEditorForm(toFormValues(getSource({ record, submission })), {
+    schema: organizerInputSchema,
+  });
+  const name = useWatch({ control: form.methods.control, name: 'name' });
+  const [preview, setPreview] = useState(null);
   const [isUploading, setIsUploading] = useState(false);
 
   function showPreview() {
-    removeBlankUrls(form, 'socials');
-    setPreview(form.validateValues(organizerInputSchema));
+    removeBlankRows(form, 'contacts', isBlankContact);
+    removeBlankRows(form, 'socials', isBlankSocial);
+    form.handleSubmit(input => setPreview(input))();
   }
 
   async function submitPage() {
-    const sendInput = input =>
-      submitOrganizer({ organizerId, data: { ...input, baseRevision: organizer?.revision } });
-    if (await form.submitValues(organizerInputSchema, sendInput)) form.closeForm('submission.sent');
-    else setPreview(undefined);
+    const request = submitRecord('organizers', { ...preview, targetId }, publishedOrganizer);
+    const isSent = await form.sendRequest(
+      mergeOnConflict(request, { form, selectRecord, toFormValues }),
+    );
+    if (isSent) form.closeForm('submission.sent');
+    else setPreview(null);
   }
 
   if (preview) {
@@ -62,8 +65,8 @@ export function OrganizerForm({ organizerId, organizer, submission }) {
         onSubmit={submitPage}
         secondaryAction={{
           label: t('common.edit'),
-          isDisabled: form.isSubmitting,
-          onPress: () => setPreview(undefined),
+          isDisabled: form.isSending,
+          onPress: () => setPreview(null),
         }}
       >
         <Notice text={t('organizerEditor.previewHint')} />
@@ -76,29 +79,40 @@ export function OrganizerForm({ organizerId, organizer, submission }) {
   return (
     <FormScreen
       form={form}
-      title={t(organizer ? 'organizerEditor.title' : 'review.addOrganizer')}
+      title={t(publishedOrganizer ? 'organizerEditor.title' : 'review.addOrganizer')}
       submitLabel={t('organizerEditor.preview')}
       isSubmitDisabled={isUploading}
       onSubmit={showPreview}
     >
-      <SubmissionNotice submission={submission} publishedRecord={organizer} />
-      {organizer && <LogoField organizerId={organizerId} onUploadingChange={setIsUploading} />}
+      <SubmissionNotice submission={submission} publishedRecord={publishedOrganizer} />
+      {publishedOrganizer && (
+        <LogoField organizerId={targetId} onUploadingChange={setIsUploading} />
+      )}
       <TextField name="name" label={t('field.name')} keyboard="name" autoComplete="organization" />
+      <DuplicatePageRow
+        name={name}
+        ownId={targetId}
+        subtitle={t('organizerEditor.existingPage')}
+        onPress={id => navigation.push('Organizer', { organizerId: id })}
+      />
       <SelectField name="country" label={t('field.country')} options={listCountryOptions(t)} />
       <LocalizedTextField
         name="description"
         label={t('field.description')}
         hint={t('form.fallbackHint')}
+        maxLength={MAX_DESCRIPTION_LENGTH}
         isMultiline
       />
-      <TextField name="phone" label={t('contact.phone')} keyboard="phone" />
-      <TextField name="email" label={t('contact.email')} keyboard="email" />
-      <TextField name="website" label={t('contact.website')} keyboard="url" />
-      <UrlListField
-        name="socials"
-        label={t('field.socials')}
-        hint={t('organizerEditor.socialsHint')}
+      <TextField name="phone" label={t('field.phone')} keyboard="phone" />
+      <TextField name="email" label={t('field.email')} keyboard="email" />
+      <TextField
+        name="website"
+        label={t('field.website')}
+        maxLength={MAX_URL_LENGTH}
+        keyboard="url"
       />
+      <ContactsField />
+      <SocialsField />
     </FormScreen>
   );
 }

@@ -1,66 +1,70 @@
-import { formatDate } from '@amberlap/shared';
-import { useState } from 'react';
+import { formatNearDate, isScheduled } from '@amberlap/shared';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Searchbar } from 'react-native-paper';
-import { Icon } from '../../components/Icon.jsx';
+import { useSelector } from 'react-redux';
+import { RoundButton } from '../../components/controls/RoundButton.jsx';
+import { SearchField } from '../../components/controls/SearchField.jsx';
 import { InfoRow } from '../../components/InfoRow.jsx';
 import { EmptyState } from '../../components/layout/EmptyState.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { ScreenList } from '../../components/layout/ScreenList.jsx';
 import { OrganizerLogo } from '../../components/organizers/OrganizerLogo.jsx';
-import { organizersApi } from '../../data/api/organizersApi.js';
-import { useCachedQuery } from '../../data/useCachedQuery.js';
-import { useUpcomingEvents } from '../../hooks/eventHooks.js';
+import { useFollowControl } from '../../components/organizers/useFollowControl.js';
+import { selectOrganizers, selectUpcomingEvents } from '../../data/slices/catalog.js';
+import { selectFollowedIds } from '../../data/slices/session.js';
+import { useCatalogQuery } from '../../hooks/queryHooks.js';
+import { useFormatOptions } from '../../hooks/useFormatOptions.js';
 import { joinDetails } from '../../i18n/formatters.js';
-import { sizes } from '../../theme/dimensions.js';
-import { createStyleHook } from '../../theme/index.js';
-import { searchOrganizers } from './searchOrganizers.js';
+import { searchByName, sortByName } from '../../rules/search.js';
 
-const renderSearchIcon = () => <Icon name="magnify" color="textSecondary" />;
-const renderClearIcon = () => <Icon name="close" color="textSecondary" />;
-
-function describeUpcomingEvents(events, { t, language }) {
+function describeUpcomingEvents(events, options) {
+  const { t } = options;
   if (events.length === 0) return t('organizer.noUpcoming');
   return joinDetails([
-    t('organizer.next', { event: formatDate(events[0].firstDate, 'short', language) }),
+    t('organizer.next', { event: formatNearDate(events[0].firstDate, 'short', options) }),
     t('organizers.upcomingCount', { count: events.length }),
   ]);
 }
 
-export function OrganizersScreen({ navigation }) {
-  const { t, i18n } = useTranslation();
-  const styles = useStyles();
-  const query = useCachedQuery(organizersApi.getOrganizers);
-  const upcoming = useUpcomingEvents();
-  const [searchText, setSearchText] = useState('');
+function OrganizerRow({ organizer }) {
+  const options = useFormatOptions();
+  const navigation = useNavigation();
+  const upcomingEvents = useSelector(selectUpcomingEvents);
+  const followProps = useFollowControl(organizer);
 
-  function renderOrganizer(organizer) {
-    const events = upcoming.events.filter(event => event.organizerId === organizer.id);
-    return (
-      <InfoRow
-        leading={<OrganizerLogo organizer={organizer} />}
-        title={organizer.name}
-        subtitle={upcoming.query.data && describeUpcomingEvents(events, i18n)}
-        onPress={() => navigation.navigate('Organizer', { organizerId: organizer.id })}
-      />
-    );
-  }
+  const events = upcomingEvents.filter(
+    event => event.organizerId === organizer.id && isScheduled(event),
+  );
 
-  const searchBar = (
-    <Searchbar
-      value={searchText}
-      onChangeText={setSearchText}
-      placeholder={t('organizers.search')}
-      aria-label={t('organizers.search')}
-      searchAccessibilityLabel={t('organizers.searchIcon')}
-      clearAccessibilityLabel={t('organizers.clearSearch')}
-      icon={renderSearchIcon}
-      clearIcon={searchText ? renderClearIcon : () => null}
-      autoCorrect={false}
-      style={styles.searchBar}
-      inputStyle={styles.searchInput}
+  return (
+    <InfoRow
+      leading={<OrganizerLogo organizer={organizer} />}
+      title={organizer.name}
+      subtitle={describeUpcomingEvents(events, options)}
+      action={<RoundButton {...followProps} />}
+      onPress={() => navigation.navigate('Organizer', { organizerId: organizer.id })}
     />
   );
+}
+
+export function OrganizersScreen() {
+  const { t, i18n } = useTranslation();
+  const query = useCatalogQuery();
+  const isFocused = useIsFocused();
+  const allOrganizers = useSelector(selectOrganizers);
+  const followedIds = useSelector(selectFollowedIds);
+  const [firstIds, setFirstIds] = useState(followedIds);
+  const [searchText, setSearchText] = useState('');
+
+  // The order changes only out of view, so a row does not move under the finger that follows it.
+  if (!isFocused && firstIds !== followedIds) setFirstIds(followedIds);
+
+  const organizers = useMemo(() => {
+    const isFirst = ({ id }) => Boolean(firstIds?.includes(id));
+    return sortByName(allOrganizers, i18n.language).sort((a, b) => isFirst(b) - isFirst(a));
+  }, [allOrganizers, firstIds, i18n.language]);
+
   const emptyState = searchText ? (
     <EmptyState
       icon="magnify"
@@ -79,16 +83,17 @@ export function OrganizersScreen({ navigation }) {
     <Screen title={t('organizers.title')}>
       <ScreenList
         query={query}
-        items={searchOrganizers(query.data ?? [], searchText, i18n.language)}
-        renderItem={renderOrganizer}
-        header={searchBar}
+        items={searchByName(organizers, searchText)}
+        renderItem={organizer => <OrganizerRow organizer={organizer} />}
+        header={
+          <SearchField
+            label={t('organizers.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        }
         emptyState={emptyState}
       />
     </Screen>
   );
 }
-
-const useStyles = createStyleHook(colors => ({
-  searchBar: { backgroundColor: colors.surface },
-  searchInput: { minHeight: sizes.control },
-}));

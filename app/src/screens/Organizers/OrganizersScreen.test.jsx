@@ -22,6 +22,6 @@ test.each([
 });
 
 test('a row has the next date and opens the page', async () => {
-  await pressButton('Next: 19 Jun · 1 upcoming');
-  await expectText('Next: 19 Jun, Biķernieku trase');
+  await pressButton('Next: 19 Jun 2099 · 1 upcoming');
+  await expectText('2099 season · 1 race');
 });

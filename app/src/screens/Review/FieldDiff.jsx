@@ -1,24 +1,42 @@
+import { diffWordsWithSpace } from 'diff';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { AppText } from '../../components/AppText.jsx';
-import { radii, spacing } from '../../theme/dimensions.js';
-import { createStyleHook } from '../../theme/index.js';
+import { createStyleHook, radii, spacing } from '../../theme/index.js';
 
-/** A field of listReviewFields. A changed one is highlighted and shows both values. */
-export function FieldDiff({ label, text, publishedText }) {
-  const { t } = useTranslation();
+// In a shorter value the difference is visible without marks.
+const MIN_MARKED_LENGTH = 60;
+
+function listParts(publishedText, text) {
+  if (Math.min(publishedText.length, text.length) >= MIN_MARKED_LENGTH) {
+    const parts = diffWordsWithSpace(publishedText, text);
+    return [parts.filter(part => !part.added), parts.filter(part => !part.removed)];
+  }
+  return [[{ value: publishedText }], [{ value: text }]];
+}
+
+function MarkedWords({ parts }) {
   const styles = useStyles();
 
-  if (publishedText === undefined) {
-    return (
-      <View accessible style={styles.field}>
-        <AppText variant="label" color="textSecondary">
-          {label}
-        </AppText>
-        <AppText selectable>{text}</AppText>
-      </View>
-    );
-  }
+  return parts.map(({ value, added, removed }, index) =>
+    added || removed ? (
+      <Text key={index} style={added ? styles.added : styles.removed}>
+        {value}
+      </Text>
+    ) : (
+      value
+    ),
+  );
+}
+
+function ChangedField({ label, text, publishedText }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [publishedParts, parts] = useMemo(
+    () => listParts(publishedText, text),
+    [publishedText, text],
+  );
 
   return (
     <View accessible style={[styles.field, styles.changedField]}>
@@ -26,11 +44,36 @@ export function FieldDiff({ label, text, publishedText }) {
         {label}
       </AppText>
       <AppText color="textSecondary">
-        {t('review.was', { value: publishedText || t('review.emptyValue') })}
+        {t('review.was')} <MarkedWords parts={publishedParts} />
       </AppText>
-      <AppText selectable variant="title">
-        {t('review.now', { value: text || t('review.emptyValue') })}
+      <AppText selectable>
+        {t('review.now')} <MarkedWords parts={parts} />
       </AppText>
+    </View>
+  );
+}
+
+/** Shows `text`, and also `publishedText` if it differs. */
+export function FieldDiff({ label, text, publishedText }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  if (text !== publishedText) {
+    const emptyText = t('review.emptyValue');
+    return (
+      <ChangedField
+        label={label}
+        text={text || emptyText}
+        publishedText={publishedText || emptyText}
+      />
+    );
+  }
+  return (
+    <View accessible style={styles.field}>
+      <AppText variant="label" color="textSecondary">
+        {label}
+      </AppText>
+      <AppText selectable>{text}</AppText>
     </View>
   );
 }
@@ -42,4 +85,6 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.row,
     backgroundColor: colors.warningContainer,
   },
+  removed: { color: colors.error, textDecorationLine: 'line-through' },
+  added: { color: colors.onAccent, backgroundColor: colors.accent },
 }));

@@ -1,55 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText.jsx';
+import { Touchable } from '../../components/controls/Touchable.jsx';
 import { ServerImage } from '../../components/ServerImage.jsx';
-import { radii, spacing } from '../../theme/dimensions.js';
-import { createStyleHook } from '../../theme/index.js';
+import { createStyleHook, radii, spacing } from '../../theme/index.js';
 
-function LabelledImage({ label, path }) {
+/** `images` are `{ caption, path }`, where `path` may be null. A tap opens one at full size. */
+export function ReviewImages({ images }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const styles = useStyles();
-
-  return (
-    <View style={styles.column}>
-      <AppText variant="label" color="textSecondary">
-        {label}
-      </AppText>
-      {path ? (
-        <ServerImage
-          path={path}
-          isUnpublished
-          contentFit="contain"
-          label={label}
-          style={styles.frame}
-        />
-      ) : (
-        <View style={[styles.frame, styles.emptyFrame]}>
-          <AppText color="textSecondary">{t('review.emptyValue')}</AppText>
-        </View>
-      )}
-    </View>
-  );
-}
-
-/** The uploaded image of a media submission, or both logos if an organizer's logo changes. */
-export function ReviewImages({ item: { kind, payload, publishedVersion } }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-
-  if (kind === 'media' && payload.path) {
-    return (
-      <View style={styles.row}>
-        <LabelledImage label={t('field.image')} path={payload.path} />
-      </View>
-    );
-  }
-  if (kind !== 'organizer' || payload.logoPath === (publishedVersion?.logoPath ?? null))
-    return null;
 
   return (
     <View style={styles.row}>
-      <LabelledImage label={t('review.publishedLogo')} path={publishedVersion?.logoPath} />
-      <LabelledImage label={t('review.newLogo')} path={payload.logoPath} />
+      {images.map(image => (
+        <View key={image.caption} style={styles.column}>
+          <AppText variant="label" color="textSecondary">
+            {image.caption}
+          </AppText>
+          {image.path ? (
+            <Touchable
+              aria-label={`${t('media.openOriginal')}: ${image.caption}`}
+              onPress={() =>
+                navigation.navigate('ImageViewer', { images: [image], initialIndex: 0 })
+              }
+            >
+              <ServerImage
+                path={image.path}
+                isUnpublished
+                contentFit="contain"
+                style={styles.frame}
+              />
+            </Touchable>
+          ) : (
+            <View style={[styles.frame, styles.emptyFrame]}>
+              <AppText color="textSecondary">{t('review.emptyValue')}</AppText>
+            </View>
+          )}
+        </View>
+      ))}
     </View>
   );
 }

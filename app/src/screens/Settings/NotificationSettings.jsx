@@ -1,18 +1,20 @@
-import { NOTIFICATION_PREFERENCES } from '@amberlap/shared';
+import { NOTIFICATION_PREFERENCES, NOTIFICATION_SCOPES } from '@amberlap/shared';
 import { useTranslation } from 'react-i18next';
 import { Switch } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
+import { AppText } from '../../components/AppText.jsx';
+import { Chips } from '../../components/controls/Chips.jsx';
 import { InfoRow } from '../../components/InfoRow.jsx';
 import { Section } from '../../components/layout/Section.jsx';
-import { selectIsOffline } from '../../data/slices/connection.js';
+import { WrapRow } from '../../components/layout/WrapRow.jsx';
 import { selectNotificationPermission, selectPushStatus } from '../../data/slices/notifications.js';
-import { selectPreference } from '../../data/slices/session.js';
-import { showToast } from '../../data/slices/toast.js';
+import { selectPreference, selectUser } from '../../data/slices/session.js';
+import { useOnlinePress } from '../../hooks/useOnlinePress.js';
+import { listOptions } from '../../i18n/listOptions.js';
 import { usePlatform } from '../../runtime/RuntimeContext.js';
-import { setPreference } from '../../services/preferences.js';
 import { enableNotifications } from '../../services/push.js';
-import { spacing } from '../../theme/dimensions.js';
-import { useColors } from '../../theme/index.js';
+import { enqueueWrite } from '../../services/writeQueue.js';
+import { spacing, useColors } from '../../theme/index.js';
 
 const PREFERENCE_ICONS = {
   reminders: 'bell-outline',
@@ -26,12 +28,11 @@ function PreferenceRow({ name }) {
   const dispatch = useDispatch();
   const colors = useColors();
   const isEnabled = useSelector(state => selectPreference(state, name));
-  const isOffline = useSelector(selectIsOffline);
+  const { onPress: handleChange } = useOnlinePress(value =>
+    dispatch(enqueueWrite('preference', name, value)),
+  );
 
   const label = t(`preference.${name}`);
-
-  const handleChange = value =>
-    dispatch(isOffline ? showToast('offline.actionDisabled') : setPreference(name, value));
 
   return (
     <InfoRow
@@ -40,7 +41,7 @@ function PreferenceRow({ name }) {
       subtitle={t(`preferenceHint.${name}`)}
       action={
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           value={isEnabled}
           onValueChange={handleChange}
           color={colors.accent}
@@ -48,6 +49,28 @@ function PreferenceRow({ name }) {
         />
       }
     />
+  );
+}
+
+function ScopeChips() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const scope = useSelector(state => selectUser(state)?.notificationScope);
+  const { onPress: handleChange } = useOnlinePress(value =>
+    dispatch(enqueueWrite('profile', 'notificationScope', value)),
+  );
+
+  return (
+    <WrapRow>
+      <Chips
+        options={listOptions(NOTIFICATION_SCOPES, 'notificationScope', t)}
+        selection={scope}
+        onChange={handleChange}
+      />
+      <AppText variant="caption" color="textSecondary">
+        {t('settings.scopeHint')}
+      </AppText>
+    </WrapRow>
   );
 }
 
@@ -81,6 +104,7 @@ export function NotificationSettings() {
   return (
     <Section title={t('settings.notifications')}>
       <DeliveryProblemRow />
+      <ScopeChips />
       {NOTIFICATION_PREFERENCES.map(name => (
         <PreferenceRow key={name} name={name} />
       ))}

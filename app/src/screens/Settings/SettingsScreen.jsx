@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@amberlap/shared';
+import { formatEmail, LANGUAGES } from '@amberlap/shared';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,19 +7,24 @@ import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.jsx';
 import { Chips } from '../../components/controls/Chips.jsx';
 import { PillButton } from '../../components/controls/PillButton.jsx';
+import { ExpiredSessionCard } from '../../components/ExpiredSessionCard.jsx';
 import { InfoRow } from '../../components/InfoRow.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { Section } from '../../components/layout/Section.jsx';
 import { useScrollProps } from '../../components/layout/useScrollProps.jsx';
 import { WrapRow } from '../../components/layout/WrapRow.jsx';
 import { SummaryCard } from '../../components/SummaryCard.jsx';
-import { useOwnSubmissionsQuery } from '../../data/recordQueries.js';
-import { selectUser } from '../../data/slices/session.js';
-import { selectLanguage } from '../../data/slices/settings.js';
+import { selectIsSessionExpired, selectUser } from '../../data/slices/session.js';
+import {
+  selectHiddenRiderIds,
+  selectLanguage,
+  settingsChanged,
+} from '../../data/slices/settings.js';
+import { useScreenQuery } from '../../hooks/queryHooks.js';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames.js';
-import { changeLanguage } from '../../services/language.js';
-import { refreshUser } from '../../services/session.js';
-import { spacing } from '../../theme/dimensions.js';
+import { refreshUser } from '../../services/accountReads.js';
+import { chooseLanguage } from '../../services/language.js';
+import { spacing } from '../../theme/index.js';
 import { AccountActions } from './AccountActions.jsx';
 import { ContributionSettings } from './ContributionSettings.jsx';
 import { NotificationSettings } from './NotificationSettings.jsx';
@@ -34,16 +39,16 @@ export function SettingsScreen({ navigation }) {
   const dispatch = useDispatch();
   const user = useSelector(selectUser);
   const language = useSelector(selectLanguage);
-  const submissionsQuery = useOwnSubmissionsQuery();
+  const isExpired = useSelector(selectIsSessionExpired);
+  const hiddenRiderCount = useSelector(selectHiddenRiderIds).length;
+  const submissionsQuery = useScreenQuery('getOwnSubmissions');
   const scrollProps = useScrollProps(submissionsQuery);
 
   // An approved application changes the role, and this tab stays mounted.
-  const { refetch: refetchSubmissions } = submissionsQuery;
   useFocusEffect(
     useCallback(() => {
       dispatch(refreshUser());
-      refetchSubmissions();
-    }, [dispatch, refetchSubmissions]),
+    }, [dispatch]),
   );
 
   return (
@@ -52,14 +57,16 @@ export function SettingsScreen({ navigation }) {
         {...scrollProps}
         contentContainerStyle={[scrollProps.contentContainerStyle, styles.content]}
       >
-        {user ? (
+        {user && (
           <InfoRow
             icon="racing-helmet"
             title={user.displayName ?? t('profile.title')}
-            subtitle={user.email}
+            subtitle={formatEmail(user.email)}
             onPress={() => navigation.navigate('Profile')}
           />
-        ) : (
+        )}
+        {isExpired && <ExpiredSessionCard />}
+        {!user && !isExpired && (
           <SummaryCard label={t('myEvents.guestTitle')}>
             <AppText color="onCard">{t('signIn.benefits')}</AppText>
             <PillButton
@@ -74,13 +81,21 @@ export function SettingsScreen({ navigation }) {
             <Chips
               options={LANGUAGE_OPTIONS}
               selection={language}
-              onChange={value => dispatch(changeLanguage(value))}
+              onChange={value => dispatch(chooseLanguage(value))}
             />
           </WrapRow>
         </Section>
         {user && <NotificationSettings />}
         {user && <ContributionSettings user={user} submissions={submissionsQuery.data} />}
         <Section title={t('common.appName')}>
+          {hiddenRiderCount > 0 && (
+            <InfoRow
+              icon="eye-outline"
+              title={t('hiddenRiders.showAll')}
+              subtitle={t('event.riderCount', { count: hiddenRiderCount })}
+              onPress={() => dispatch(settingsChanged({ hiddenRiderIds: [] }))}
+            />
+          )}
           <InfoRow
             icon="shield-lock-outline"
             title={t('about.title')}

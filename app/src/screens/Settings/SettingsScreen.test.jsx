@@ -1,16 +1,27 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
+  expectLabel,
   expectNoText,
+  expectResponse,
   expectText,
   fillField,
   listCalls,
+  openSetting,
   openTab,
+  pressAndConfirm,
   pressButton,
   pressRole,
   selectOption,
   submitForReview,
 } from '../../../test/actions.js';
-import { launchApp, network, platform, seeder, synchronizeApp } from '../../../test/fixture.js';
+import {
+  launchApp,
+  launchSynchronized,
+  network,
+  platform,
+  seeder,
+  synchronizeApp,
+} from '../../../test/fixture.js';
 
 let session;
 
@@ -23,10 +34,23 @@ async function openSettings() {
   await openTab('Settings');
 }
 
-const expectUser = fields =>
-  waitFor(async () => expect(await seeder.callApi(session, 'GET /me')).toMatchObject(fields));
+const expectUser = fields => expectResponse(session, 'GET /me', fields);
 
 describe('language', () => {
+  test('follows the device until one is picked', async () => {
+    await launchSynchronized();
+    platform.device.languageCodes = ['et'];
+    await launchApp();
+    await expectText('Avaleht');
+  });
+
+  test('of the account is not changed by opening the app on another phone', async () => {
+    await launchSynchronized({ session });
+    await seeder.callApi(session, 'PATCH /me', { language: 'lv' });
+    await launchSynchronized();
+    await expectUser({ language: 'lv' });
+  });
+
   test('outlasts a restart, whatever the language of the device', async () => {
     await openSettings();
     await pressRole('radio', 'Eesti');
@@ -107,6 +131,34 @@ describe('applying to contribute', () => {
     await expectText('Waiting for review');
   });
 
+  test('again replaces the open application, as the form says', async () => {
+    await submitApplication();
+    await openSettings();
+    await pressButton('Waiting for review');
+    await pressRole('radio', 'Organizer');
+    await fillField('Name', 'Zemgale Riders');
+    await expectText('Submitting again replaces it.');
+    expect((await submitForReview()).payload.organizerName).toBe('Zemgale Riders');
+  });
+
+  test('can be withdrawn', async () => {
+    await submitApplication();
+    await openSettings();
+    await pressButton('Waiting for review');
+    await pressAndConfirm(/^Withdraw/);
+    await expectResponse(seeder.moderator, 'GET /review', { items: [] });
+  });
+
+  test('with the name of an existing page offers that page', async () => {
+    const organizer = await seeder.publishOrganizer();
+    await openSettings();
+    await pressButton('Apply to contribute');
+    await pressRole('radio', 'Organizer');
+    await fillField('Name', 'daugava moto-club');
+    await pressButton(organizer.name);
+    await expectLabel(`Organizer page: ${organizer.name}`);
+  });
+
   test('shows the reason for a rejection', async () => {
     await seeder.rejectSubmission(await submitApplication(), 'Tell us more');
     await openSettings();
@@ -124,8 +176,20 @@ describe('applying to contribute', () => {
   });
 });
 
-test('About has the version, the stored data and the credits', async () => {
+test('About has the version and the credits', async () => {
   await openSettings();
   await pressButton('About and privacy');
-  for (const text of [/^Version \d/, 'What we store', /GeoNames/]) await expectText(text);
+  for (const text of [/^Version \d/, /GeoNames/]) await expectText(text);
 });
+
+test.each(['About and privacy', 'Sign in'])(
+  '"%s" links to the privacy policy, terms and support',
+  async name => {
+    await launchApp();
+    await openSetting(name);
+    screen.getAllByRole('link').forEach(link => fireEvent.press(link));
+    expect(listCalls('links')).toEqual(
+      ['privacy', 'terms', 'support'].map(path => `${platform.apiUrl}/${path}?language=en`),
+    );
+  },
+);

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   completeSignIn,
+  expectNoText,
   expectText,
   fillField,
   openSetting,
@@ -41,10 +42,38 @@ test('shows an invalid email address at the field', async () => {
   await expectText(/^Enter an email address/);
 });
 
-test('shows a wrong code at the field', async () => {
-  const code = await requestSignInCode(EMAIL);
+async function enterWrongCode(code) {
+  await fillField('Code', '');
+  await expectNoText(/^That code is wrong/);
   await fillField('Code', code === '000000' ? '000001' : '000000');
-  await expectText('That code is wrong or has expired');
+  await expectText(/^Th(at|is) code (is|has)/);
+}
+
+test('shows a wrong code at the field', async () => {
+  await enterWrongCode(await requestSignInCode(EMAIL));
+  await expectText(/^That code is wrong/);
+});
+
+test('after five wrong codes it says to request a new one', async () => {
+  const code = await requestSignInCode(EMAIL);
+  for (let attemptCount = 0; attemptCount < 5; attemptCount += 1) await enterWrongCode(code);
+  await expectText(/Request a new code/);
+});
+
+test('after five requests it says when to try again', async () => {
+  for (let requestCount = 0; requestCount < 5; requestCount += 1)
+    await seeder.callApi(null, 'POST /auth/code', { email: EMAIL });
+  await fillField('Email', EMAIL);
+  await pressButton('Send code');
+  await expectText('Too many attempts. Try again in an hour.');
+});
+
+test('a requested code can be entered after leaving the screen', async () => {
+  const code = await requestSignInCode(EMAIL);
+  await pressButton('Back');
+  await pressButton('Sign in');
+  await fillField('Code', code);
+  await expectText('Sign out');
 });
 
 test('signs in with a resent code', async () => {

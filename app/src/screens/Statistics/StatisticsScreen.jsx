@@ -7,8 +7,7 @@ import { EmptyState } from '../../components/layout/EmptyState.jsx';
 import { QueryState } from '../../components/layout/QueryState.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { ScreenList } from '../../components/layout/ScreenList.jsx';
-import { tracksApi } from '../../data/api/tracksApi.js';
-import { useCachedQuery } from '../../data/useCachedQuery.js';
+import { useScreenQuery } from '../../hooks/queryHooks.js';
 import { SeasonCounts } from './SeasonCounts.jsx';
 import { TopRiders } from './TopRiders.jsx';
 import { TrackLeaderboard } from './TrackLeaderboard.jsx';
@@ -17,8 +16,8 @@ export function StatisticsScreen() {
   const { t } = useTranslation();
   // Undefined selects the server's current season.
   const [selectedSeason, setSelectedSeason] = useState(undefined);
-  const currentQuery = useCachedQuery(tracksApi.getStatistics);
-  const seasonQuery = useCachedQuery(tracksApi.getStatistics, selectedSeason);
+  const currentQuery = useScreenQuery('getStatistics');
+  const seasonQuery = useScreenQuery('getStatistics', selectedSeason);
 
   // The season list and the all-time tables are the same in every season's response.
   const statistics = seasonQuery.data ?? currentQuery.data;
@@ -51,7 +50,7 @@ export function StatisticsScreen() {
   );
 
   return (
-    <Screen isTab title={t('tab.Statistics')}>
+    <Screen isTab title={t('tab.Statistics')} query={seasonQuery}>
       <ScreenList
         query={{ ...seasonQuery, data: statistics }}
         items={statistics?.leaderboards.map(leaderboard => ({

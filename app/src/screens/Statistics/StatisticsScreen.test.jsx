@@ -41,6 +41,17 @@ describe('with a lap time', () => {
     ]);
   });
 
+  test("returning to the tab shows another rider's new time", async () => {
+    await openTab('Home');
+    await seeder.saveLapTime(
+      await seeder.signIn({ displayName: 'Rider B' }),
+      seeder.getTrack('KymiRing'),
+      { timeMs: 90_000 },
+    );
+    await openTab('Statistics');
+    await expectText('1:30.000');
+  });
+
   test('renaming in Profile updates both rankings', async () => {
     await openSetting('Rider A');
     await fillField('Display name', 'Rider B');

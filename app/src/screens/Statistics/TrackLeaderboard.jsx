@@ -23,6 +23,7 @@ export function TrackLeaderboard({ track, entries }) {
           key={entry.userId}
           rank={entry.rank}
           rider={entry}
+          track={track}
           detail={entry.bike}
           value={formatLapTime(entry.timeMs)}
         />

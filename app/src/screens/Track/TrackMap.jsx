@@ -2,10 +2,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { InfoRow } from '../../components/InfoRow.jsx';
+import { isOnMap } from '../../rules/mapCoverage.js';
 import { usePlatform } from '../../runtime/RuntimeContext.js';
-import { radii } from '../../theme/dimensions.js';
-import { useColors } from '../../theme/index.js';
-import { isOnMap } from './mapCoverage.js';
+import { radii, useColors } from '../../theme/index.js';
 import mapColors from '../../assets/map/colors.json';
 
 const COORDINATE_DIGITS = 5;
@@ -35,6 +34,8 @@ function MapView({ track: { name, lat, lng } }) {
 export function TrackMap({ track }) {
   const { t } = useTranslation();
 
+  // A track that was migrated from storage version 1 may have no coordinates yet.
+  if (track.lat === undefined) return null;
   if (isOnMap(track)) return <MapView track={track} />;
 
   const coordinates = [track.lat, track.lng].map(degrees => degrees.toFixed(COORDINATE_DIGITS));

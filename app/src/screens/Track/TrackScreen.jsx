@@ -1,21 +1,22 @@
-import { isModerator, trackSchema, trackSummarySchema } from '@amberlap/shared';
+import { formatLapTime, isModerator } from '@amberlap/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { PillButton } from '../../components/controls/PillButton.jsx';
 import { RoundButton } from '../../components/controls/RoundButton.jsx';
 import { SegmentedControl } from '../../components/controls/SegmentedControl.jsx';
-import { groupEventsByMonth } from '../../components/events/groupEventsByMonth.js';
 import { renderEventItem } from '../../components/events/renderEventItem.jsx';
 import { EmptyState } from '../../components/layout/EmptyState.jsx';
 import { QueryScreen } from '../../components/layout/QueryScreen.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { ScreenList } from '../../components/layout/ScreenList.jsx';
-import { tracksApi } from '../../data/api/tracksApi.js';
+import { LeaderboardRow } from '../../components/LeaderboardRow.jsx';
+import { selectTrack, selectUpcomingEvents } from '../../data/slices/catalog.js';
 import { selectUser } from '../../data/slices/session.js';
-import { useCachedQuery } from '../../data/useCachedQuery.js';
-import { useUpcomingEvents } from '../../hooks/eventHooks.js';
+import { useRecordQuery, useScreenQuery } from '../../hooks/queryHooks.js';
 import { listOptions } from '../../i18n/listOptions.js';
+import { groupEventsByMonth } from '../../rules/groupEventsByMonth.js';
 import { LapTimeRow } from './LapTimeRow.jsx';
 import { TrackCard } from './TrackCard.jsx';
 import { TrackMap } from './TrackMap.jsx';
@@ -26,33 +27,37 @@ export function TrackScreen({ route, navigation }) {
   const { trackId } = route.params;
   const { t } = useTranslation();
   const user = useSelector(selectUser);
-  const trackQuery = useCachedQuery(tracksApi.getTrack, trackId);
-  const { data: tracks } = useCachedQuery(tracksApi.getTracks);
-  const upcoming = useUpcomingEvents();
+  const track = useSelector(state => selectTrack(state, trackId));
+  const upcomingEvents = useSelector(selectUpcomingEvents);
+  const trackQuery = useRecordQuery(track);
+  const leaderboardQuery = useScreenQuery('getTrackExtras', trackId);
+  const { data: ownLapTimes } = useScreenQuery('getOwnLapTimes');
   const [tabName, setTabName] = useState('leaderboard');
 
-  const track = trackQuery.data ?? tracks?.find(({ id }) => id === trackId);
-  const leaderboard = track?.leaderboard ?? [];
-  const hasOwnEntry = leaderboard.some(entry => entry.userId === user?.id);
+  const leaderboard = leaderboardQuery.data?.leaderboard ?? [];
+  // The leaderboard has only its first page of entries.
+  const ownEntry =
+    leaderboard.find(entry => entry.userId === user?.id) ??
+    ownLapTimes?.find(lapTime => lapTime.trackId === trackId);
 
   function openLapTimeEditor() {
-    const params = { track: trackSummarySchema.parse(track) };
-    if (user) navigation.navigate('LapTimeEditor', params);
-    else navigation.navigate('SignIn', { nextRoute: { name: 'LapTimeEditor', params } });
+    const nextRoute = ['LapTimeEditor', { trackId }];
+    if (user) navigation.navigate(...nextRoute);
+    else navigation.navigate('SignIn', { nextRoute });
   }
 
   if (!track) return <QueryScreen query={trackQuery} />;
 
   const listPropsByTab = {
     leaderboard: {
-      query: trackQuery,
+      query: leaderboardQuery,
       items: leaderboard.map(entry => ({ id: entry.userId, entry })),
-      renderItem: ({ entry }) => <LapTimeRow entry={entry} trackId={trackId} />,
+      renderItem: ({ entry }) => <LapTimeRow entry={entry} track={track} />,
       emptyState: <EmptyState title={t('lapTime.empty')} message={t('lapTime.emptyHint')} />,
     },
     events: {
-      query: upcoming.query,
-      items: groupEventsByMonth(upcoming.events.filter(event => event.trackId === trackId)),
+      query: trackQuery,
+      items: groupEventsByMonth(upcomingEvents.filter(event => event.trackId === trackId)),
       renderItem: renderEventItem,
       emptyState: <EmptyState title={t('organizer.noUpcoming')} message={t('home.emptyHint')} />,
     },
@@ -72,20 +77,29 @@ export function TrackScreen({ route, navigation }) {
     <RoundButton
       icon="pencil-outline"
       label={t('track.edit')}
-      onPress={() => navigation.navigate('TrackEditor', { track: trackSchema.parse(track) })}
+      onPress={() => navigation.navigate('TrackEditor', { trackId })}
     />
   );
-  const recordButton = (
-    <PillButton
-      variant="accent"
-      icon="timer-outline"
-      label={t(hasOwnEntry ? 'lapTime.edit' : 'lapTime.record')}
-      onPress={openLapTimeEditor}
-    />
+  const footer = (
+    <View>
+      {ownEntry && (
+        <LeaderboardRow
+          rank={ownEntry.rank}
+          rider={{ userId: user.id, displayName: user.displayName }}
+          value={formatLapTime(ownEntry.timeMs)}
+        />
+      )}
+      <PillButton
+        variant="accent"
+        icon="timer-outline"
+        label={t(ownEntry ? 'lapTime.edit' : 'lapTime.record')}
+        onPress={openLapTimeEditor}
+      />
+    </View>
   );
 
   return (
-    <Screen actions={editButton} footer={recordButton}>
+    <Screen query={leaderboardQuery} actions={editButton} footer={footer}>
       <ScreenList header={header} {...listPropsByTab[tabName]} />
     </Screen>
   );

@@ -1,15 +1,21 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { getRelativeDate } from '../../../../dev/builders.js';
 import {
   completeSignIn,
+  expectResponse,
   expectText,
+  expectTexts,
   fillField,
+  listCalls,
   listTexts,
+  openSetting,
   openTab,
   pickDateOrTime,
+  pressAndConfirm,
   pressButton,
   pressRole,
 } from '../../../test/actions.js';
-import { launchApp, platform, seeder } from '../../../test/fixture.js';
+import { launchApp, network, platform, seeder, synchronizeApp } from '../../../test/fixture.js';
 
 const TRACK_NAME = 'Biķernieku trase';
 
@@ -31,8 +37,12 @@ async function addRider(displayName, timeMs) {
   return session;
 }
 
-const expectLeaderboard = expectedTexts =>
-  waitFor(() => expect(listTexts(/^(\d$|Rider |\d:)/)).toEqual(expectedTexts.flat()));
+// The rider's own row is repeated in the footer.
+const expectLeaderboard = (...rows) =>
+  expectTexts(
+    /^(\d$|Rider |\d:)/,
+    [...rows, rows.find(([, name]) => name.endsWith('(you)'))].flat(),
+  );
 
 async function saveNewLapTime(time) {
   await fillField('Lap time', time);
@@ -75,11 +85,11 @@ test('saving 1:32.450 ranks the rider and marks the row', async () => {
   await pressButton('Record my best');
   await saveNewLapTime('1:32.450');
 
-  await expectLeaderboard([
+  await expectLeaderboard(
     ['1', 'Rider A', '1:30.000'],
     ['2', 'Rider B (you)', '1:32.450'],
     ['3', 'Rider C', '1:35.000'],
-  ]);
+  );
   expect(await seeder.listItems(session, '/me/laptimes')).toMatchObject([{ timeMs: 92_450 }]);
 });
 
@@ -131,18 +141,79 @@ test('Delete removes the own entry', async () => {
   await expectText('No lap times yet');
 });
 
-test("a moderator removes a rider's entry", async () => {
-  await addRider('Rider B', 92_450);
-  await openTrack(seeder.moderator);
-  await pressButton('Remove lap time: Rider B');
-  await pressButton('Remove');
-  await expectText('No lap times yet');
+describe('editing my best', () => {
+  let session;
+
+  beforeEach(async () => {
+    session = await addRider('Rider B', 92_450);
+    await openTrack(session);
+    await pressButton('Edit my best');
+  });
+
+  test("gives a new time today's date", async () => {
+    await fillField('Lap time', '1:31.900');
+    await pressButton('Save');
+    await expectResponse(session, 'GET /me/laptimes', { items: [{ setOn: getRelativeDate(0) }] });
+  });
+
+  test('asks before a slower time replaces it', async () => {
+    await fillField('Lap time', '1:40.000');
+    await pressButton('Save');
+    await expectText(/^Your best here is 1:32.450/);
+    await pressButton('Replace');
+    await expectLeaderboard(['1', 'Rider B (you)', '1:40.000']);
+  });
+
+  test('opens Sign In for Delete after the session has ended', async () => {
+    await network.waitForServer();
+    await seeder.callApi(session, 'DELETE /auth/session');
+    await pressButton('Delete');
+    await pressButton('Remove');
+    await expectText('Sign In');
+  });
 });
 
-test('a moderator edits the track', async () => {
-  await openTrack(seeder.moderator);
-  await pressButton('Edit track');
-  await fillField('Lap length in metres', '3700');
-  await pressButton('Save');
-  await expectText('3,700 m');
+describe("another rider's row", () => {
+  async function pressAction(name, session) {
+    await addRider('Rider B', 92_450);
+    await openTrack(session);
+    await pressButton('More actions: Rider B');
+    await pressButton(name);
+  }
+
+  test('can be reported by email', async () => {
+    await pressAction('Report');
+    await waitFor(() =>
+      expect(decodeURIComponent(listCalls('links')[0])).toMatch(/^mailto:.*Rider B.*1:32\.450/s),
+    );
+  });
+
+  test('stays hidden on this phone after a restart', async () => {
+    await addRider('Rider A', 90_000);
+    await pressAction('Hide this rider on my phone');
+    await synchronizeApp();
+    await openTrack();
+    await expectTexts(/^Rider /, ['Rider A']);
+  });
+
+  test('is removed by a moderator', async () => {
+    await pressAction('Remove lap time', seeder.moderator);
+    await pressButton('Remove');
+    await expectText('No lap times yet');
+  });
+
+  test('is hidden by a suspension until a moderator lifts it', async () => {
+    await pressAction('Suspend', seeder.moderator);
+    await pressButton('Suspend');
+    await expectText('No lap times yet');
+
+    await launchApp();
+    await openSetting('Review Queue');
+    await pressButton('Suspended users');
+    await pressAndConfirm(/^Lift suspension/);
+
+    await expectResponse(null, `GET /tracks/${track.id}`, {
+      leaderboard: [{ displayName: 'Rider B' }],
+    });
+  });
 });

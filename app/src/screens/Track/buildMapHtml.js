@@ -72,7 +72,13 @@ const PAGE_SCRIPT = `
       map.setMinZoom(map.getBoundsZoom(panBounds, true));
     }
     updateMinZoom();
-    map.on('resize', updateMinZoom);
+
+    // The page has no size while its screen is covered, and gets no resize event when it returns.
+    new ResizeObserver(() => {
+      map.invalidateSize({ pan: false });
+      updateMinZoom();
+      map.setView(center, initialZoom, { animate: false });
+    }).observe(map.getContainer());
 
     // One layer per zoom: a missing tile is transparent and exposes the scaled layer below it.
     const BundledTileLayer = L.TileLayer.extend({

@@ -1,47 +1,59 @@
-import { trackInputSchema } from '@amberlap/shared';
+import { MAX_URL_LENGTH, trackInputSchema } from '@amberlap/shared';
 import { useTranslation } from 'react-i18next';
-import { acceptNumberText } from '../../components/forms/acceptNumberText.js';
+import { useSelector } from 'react-redux';
 import { FormScreen } from '../../components/forms/FormScreen.jsx';
+import { mergeOnConflict } from '../../components/forms/mergeOnConflict.js';
 import { SelectField } from '../../components/forms/SelectField.jsx';
 import { TextField } from '../../components/forms/TextField.jsx';
+import { useEditorData } from '../../components/forms/useEditorData.js';
 import { useEditorForm } from '../../components/forms/useEditorForm.js';
-import { tracksApi } from '../../data/api/tracksApi.js';
+import { SubmissionNotice } from '../../components/submissions/SubmissionNotice.jsx';
+import { useRecordSaving } from '../../components/submissions/useRecordSaving.js';
+import { selectTrack } from '../../data/slices/catalog.js';
 import { COUNTRY_TIME_ZONES, listCountryOptions } from '../../i18n/countries.js';
+import { CoordinateFields } from './CoordinateFields.jsx';
 
-const { shape } = trackInputSchema;
-const formSchema = trackInputSchema.omit({ timeZone: true }).extend({
-  lat: acceptNumberText(shape.lat),
-  lng: acceptNumberText(shape.lng),
-  lengthM: acceptNumberText(shape.lengthM),
+const TEXT_FIELD_NAMES = ['name', 'country', 'town', 'lat', 'lng', 'lengthM', 'website'];
+
+const formSchema = trackInputSchema.omit({ timeZone: true });
+
+const toFormValues = (track = {}) => ({
+  ...Object.fromEntries(TEXT_FIELD_NAMES.map(name => [name, String(track[name] ?? '')])),
+  baseRevision: track.revision,
 });
 
-const toFormValues = (track = {}) =>
-  Object.fromEntries(Object.keys(formSchema.shape).map(name => [name, String(track[name] ?? '')]));
-
-/** Edits the param `track`, or adds a track. */
+/** Params: `trackId` is the record to edit; `submission` is a proposal to correct. */
 export function TrackEditorScreen({ route }) {
-  const track = route.params?.track;
+  const { trackId, submission } = route.params ?? {};
   const { t } = useTranslation();
-  const form = useEditorForm(toFormValues(track));
-  const [saveTrack] = tracksApi.saveTrack.useMutation();
+  const selectRecord = state => selectTrack(state, trackId);
+  const record = useEditorData(useSelector(selectRecord));
+  const source = record ?? submission?.payload;
+  const form = useEditorForm(toFormValues(source), { schema: formSchema });
+  const { createRequest, toastKey, ...buttonProps } = useRecordSaving('tracks', {
+    form,
+    record,
+    submission,
+  });
 
-  function sendInput(input) {
+  function saveTrack(input) {
     const timeZone =
-      input.country === track?.country ? track.timeZone : COUNTRY_TIME_ZONES[input.country];
-    return saveTrack({ trackId: track?.id, data: { ...input, timeZone } });
-  }
-
-  async function handleSubmit() {
-    if (await form.submitValues(formSchema, sendInput)) form.closeForm('common.saved');
+      input.country === source?.country ? source.timeZone : COUNTRY_TIME_ZONES[input.country];
+    return mergeOnConflict(createRequest({ ...input, timeZone }), {
+      form,
+      selectRecord,
+      toFormValues,
+    });
   }
 
   return (
     <FormScreen
       form={form}
-      title={t(track ? 'track.edit' : 'review.addTrack')}
-      submitLabel={t('common.save')}
-      onSubmit={handleSubmit}
+      title={t(record ? 'track.edit' : 'review.addTrack')}
+      onSubmit={form.handleSave(saveTrack, toastKey)}
+      {...buttonProps}
     >
+      <SubmissionNotice submission={submission} />
       <TextField name="name" label={t('field.name')} keyboard="name" />
       <SelectField
         name="country"
@@ -50,15 +62,14 @@ export function TrackEditorScreen({ route }) {
         options={listCountryOptions(t)}
       />
       <TextField name="town" label={t('field.town')} keyboard="name" />
-      <TextField
-        name="lat"
-        label={t('field.latitude')}
-        hint={t('track.coordinateHint')}
-        keyboard="signedDecimal"
-      />
-      <TextField name="lng" label={t('field.longitude')} keyboard="signedDecimal" />
+      <CoordinateFields />
       <TextField name="lengthM" label={t('field.lengthM')} keyboard="integer" />
-      <TextField name="website" label={t('contact.website')} keyboard="url" />
+      <TextField
+        name="website"
+        label={t('field.website')}
+        maxLength={MAX_URL_LENGTH}
+        keyboard="url"
+      />
     </FormScreen>
   );
 }

@@ -1,13 +1,15 @@
 import { BALTIC_COUNTRIES } from '@amberlap/shared';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { InfoRow } from '../../components/InfoRow.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { ScreenList } from '../../components/layout/ScreenList.jsx';
 import { Section } from '../../components/layout/Section.jsx';
-import { tracksApi } from '../../data/api/tracksApi.js';
-import { useCachedQuery } from '../../data/useCachedQuery.js';
+import { selectTracks } from '../../data/slices/catalog.js';
+import { useCatalogQuery } from '../../hooks/queryHooks.js';
 import { getCountryName } from '../../i18n/countries.js';
 import { formatTrackLength, joinDetails } from '../../i18n/formatters.js';
+import { sortByName } from '../../rules/search.js';
 
 const getCountryRank = country =>
   BALTIC_COUNTRIES.includes(country) ? BALTIC_COUNTRIES.indexOf(country) : BALTIC_COUNTRIES.length;
@@ -25,7 +27,8 @@ function groupByCountry(tracks, t) {
 
 export function TracksScreen({ navigation }) {
   const { t, i18n } = useTranslation();
-  const query = useCachedQuery(tracksApi.getTracks);
+  const query = useCatalogQuery();
+  const tracks = useSelector(selectTracks);
 
   function renderItem(item) {
     if (item.heading) return <Section title={item.heading} />;
@@ -43,7 +46,7 @@ export function TracksScreen({ navigation }) {
     <Screen title={t('figure.tracks')}>
       <ScreenList
         query={query}
-        items={groupByCountry(query.data ?? [], t)}
+        items={groupByCountry(sortByName(tracks, i18n.language), t)}
         renderItem={renderItem}
       />
     </Screen>

@@ -49,6 +49,8 @@ export function readPath(record, path) {
 
 function readField(record, field) {
   if (UNORDERED_FIELDS.includes(field)) return [...record[field]].sort();
+  // The tracks that migrations insert have websites without the trailing slash that input gets.
+  if (field === 'website') return record.website && new URL(record.website).href;
   return listFieldPaths(field).map(path => readPath(record, path));
 }
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { idField, nameField, seasonField } from './fields.js';
+import { createNumberField, idField, nameField, seasonField } from './fields.js';
 
 export const championshipInputSchema = z.object({
   name: nameField,
-  season: seasonField,
+  season: createNumberField(Number).pipe(seasonField),
   targetId: idField.optional(),
 });
 

@@ -4,6 +4,7 @@ import {
   DEFAULT_CURRENCY,
   EVENT_TYPES,
   MAX_ADDITIONAL_DATE_COUNT,
+  MAX_CHAMPIONSHIP_COUNT,
   MAX_LINK_COUNT,
   MAX_NOTE_LENGTH,
 } from '../constants.js';
@@ -25,8 +26,6 @@ import {
   versionShape,
   whenValid,
 } from './fields.js';
-
-const MAX_CHAMPIONSHIP_COUNT = 10;
 
 const removeDuplicates = values => [...new Set(values)];
 
@@ -105,7 +104,10 @@ export const eventInputSchema = addPriceParsing(
 
 // PostgreSQL cannot store NUL or an unpaired surrogate.
 const unvalidatedText = z.string().overwrite(text => text.replace(/[\0\p{Cs}]/gu, ''));
-const timeField = z.iso.time({ precision: -1 });
+const wallClockField = z.object({
+  date: dateField.nullable(),
+  time: z.iso.time({ precision: -1 }),
+});
 
 /** The Event Editor's values as typed, which need not form a valid event. */
 export const eventFormSchema = z.object({
@@ -113,10 +115,8 @@ export const eventFormSchema = z.object({
   type: z.enum(EVENT_TYPES).nullable(),
   trackId: idField.nullable(),
   organizerId: idField.nullable(),
-  startDate: dateField.nullable(),
-  startTime: timeField,
-  endDate: dateField.nullable(),
-  endTime: timeField,
+  start: wallClockField,
+  end: wallClockField,
   additionalDates: z.array(dateField),
   classes: classListField,
   championshipIds: z.array(idField),

@@ -67,7 +67,15 @@ export const submissionSchema = z.object({
   createdAt: z.string(),
 });
 
-export const reviewItemSchema = submissionSchema.extend({
+export const listedSubmissionSchema = submissionSchema.extend({
+  // The members of RECORD_FIELDS that approval would publish, and those of them that prevent it.
+  changedFields: z.array(z.string()).default([]),
+  conflictingFields: z.array(z.string()).default([]),
+  // The first dates of the other events that approval would create or change.
+  seriesDates: z.array(z.iso.date()).default([]),
+});
+
+export const reviewItemSchema = listedSubmissionSchema.extend({
   author: userSchema.pick({
     id: true,
     email: true,
@@ -77,11 +85,6 @@ export const reviewItemSchema = submissionSchema.extend({
     isSuspended: true,
   }),
   publishedVersion: z.union([eventSchema, organizerSchema]).nullable(),
-  // The members of RECORD_FIELDS that approval would publish, and those of them that prevent it.
-  changedFields: z.array(z.string()),
-  conflictingFields: z.array(z.string()),
-  // The first dates of the other events that approval would create or change.
-  seriesDates: z.array(z.iso.date()),
 });
 
 /** A submission for an organizer or one of its events that waits for review. */

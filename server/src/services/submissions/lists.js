@@ -13,14 +13,10 @@ const sortKeySchema = z.array(z.string().regex(/^\d{1,15}$/));
 
 const NO_CHANGES = { changedFields: [], conflictingFields: [], seriesDates: [] };
 
-export const getOwnSubmissionPage = ({ pool }, authorId, query) =>
-  readPage(query, sortKeySchema, page => listSubmissionsOfAuthor(pool, authorId, page));
-
-export async function getReviewPage({ pool }, query) {
-  const { items: submissions, nextCursor } = await readPage(query, sortKeySchema, page =>
-    listPendingSubmissions(pool, STATUS_CHANGE_KINDS, page),
-  );
-  const ids = submissions.map(submission => submission.targetId);
+/** Adds `publishedVersion` and the result of the kind's describeChanges to pending submissions. */
+async function addChanges(pool, submissions, author) {
+  const isPending = submission => submission.status === 'pending';
+  const ids = submissions.filter(isPending).map(submission => submission.targetId);
   const records = [
     ...(await listEventDetails(pool, { ids })),
     ...(await listOrganizers(pool, ids)),
@@ -30,8 +26,30 @@ export async function getReviewPage({ pool }, query) {
   const items = [];
   for (const submission of submissions) {
     const item = { ...submission, publishedVersion: recordsById.get(submission.targetId) ?? null };
-    const changes = await SUBMISSION_KINDS[item.kind].describeChanges?.(pool, item);
-    items.push({ ...item, ...NO_CHANGES, ...changes });
+    const { describeChanges } = SUBMISSION_KINDS[item.kind];
+    items.push(
+      isPending(submission)
+        ? { ...item, ...NO_CHANGES, ...(await describeChanges?.(pool, { author, ...item })) }
+        : submission,
+    );
   }
-  return { items, nextCursor, totalCount: await countPendingSubmissions(pool) };
+  return items;
+}
+
+export async function getOwnSubmissionPage({ pool }, author, query) {
+  const { items, nextCursor } = await readPage(query, sortKeySchema, page =>
+    listSubmissionsOfAuthor(pool, author.id, page),
+  );
+  return { items: await addChanges(pool, items, author), nextCursor };
+}
+
+export async function getReviewPage({ pool }, query) {
+  const { items, nextCursor } = await readPage(query, sortKeySchema, page =>
+    listPendingSubmissions(pool, STATUS_CHANGE_KINDS, page),
+  );
+  return {
+    items: await addChanges(pool, items),
+    nextCursor,
+    totalCount: await countPendingSubmissions(pool),
+  };
 }
