@@ -22,7 +22,7 @@ export async function startDevServer({ environment, logger }) {
   const mailer = createFakeMailer();
   const config = loadConfig({
     SMTP_URL: 'smtp://unused.invalid',
-    MAIL_FROM: 'amberlap@example.test',
+    MAIL_FROM: 'Amberlap <amberlap@example.test>',
     PUBLIC_URL: apiUrl,
     TRUST_PROXY_HOPS: '0',
     ...environment,

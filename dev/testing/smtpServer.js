@@ -37,9 +37,11 @@ export async function startSmtpServer() {
       else callback();
     },
     async onData(stream, { envelope }, callback) {
-      const { subject, text } = await simpleParser(stream);
+      // The stream fails if a killed client did not finish its message.
+      const message = await simpleParser(stream).catch(callback);
+      if (!message) return;
       const recipients = envelope.rcptTo.map(({ address }) => address);
-      smtp.messages.push({ recipients, subject, text });
+      smtp.messages.push({ recipients, subject: message.subject, text: message.text });
       await smtp.onMessage?.();
       callback();
     },

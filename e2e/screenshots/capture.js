@@ -63,7 +63,11 @@ test('capture every screen', async ({ server, seeder, openPhone, locale }, { pro
     if (isLong) await page.setViewportSize({ ...page.viewportSize(), height: LONG_SCREEN_HEIGHT });
     if (pageUrl) await page.goto(pageUrl);
     await waitUntilStable(page);
-    if (isOffline) await page.context().setOffline(true);
+    if (isOffline) {
+      await page.context().setOffline(true);
+      // The app synchronizes on foreground, and so notices the missing network.
+      await page.dispatchEvent('body', 'visibilitychange');
+    }
     for (const [role, controlName, text] of steps) {
       const control = getByRole(role, controlName);
       await (text ? control.fill(text) : control.click());

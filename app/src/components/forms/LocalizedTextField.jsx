@@ -13,7 +13,7 @@ export const toLocalizedValues = (texts = {}) =>
   Object.fromEntries(LANGUAGES.map(language => [language, texts[language] ?? '']));
 
 /** One input with a chip per language. A check marks the languages that have text. */
-export function LocalizedTextField({ name, label, ...fieldProps }) {
+export function LocalizedTextField({ name, label, isMultiline, ...frameProps }) {
   const { value: texts, setValue, error } = useField(name);
   const [selectedLanguage, setSelectedLanguage] = useState(DEFAULT_LANGUAGE);
 
@@ -31,18 +31,22 @@ export function LocalizedTextField({ name, label, ...fieldProps }) {
   }));
 
   return (
-    <FieldFrame label={label}>
+    <FieldFrame
+      name={name}
+      label={label}
+      errorCode={error?.[selectedLanguage]?.message}
+      {...frameProps}
+    >
       <WrapRow>
         <Chips options={options} selection={selectedLanguage} onChange={setSelectedLanguage} />
       </WrapRow>
       <TextBox
         key={selectedLanguage}
-        name={name}
         value={texts[selectedLanguage]}
-        errorCode={error?.[selectedLanguage]?.message}
+        error={Boolean(invalidLanguage)}
         onChangeText={text => setValue({ ...texts, [selectedLanguage]: text })}
         aria-label={`${label} (${LANGUAGE_NAMES[selectedLanguage]})`}
-        {...fieldProps}
+        isMultiline={isMultiline}
       />
     </FieldFrame>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { selectIsFooterLocked } from '../../data/slices/footerLock.js';
@@ -8,6 +8,9 @@ import { createStyleHook, sizes, spacing } from '../../theme/index.js';
 import { AppText } from '../AppText.jsx';
 import { RoundButton } from '../controls/RoundButton.jsx';
 import { ConnectionBanner } from './ConnectionBanner.jsx';
+
+// Below this width, Home's three buttons do not fit beside a large title.
+const LARGE_TITLE_MIN_WIDTH = 350;
 
 function Footer({ children }) {
   const styles = useStyles();
@@ -23,6 +26,7 @@ export function Screen({ isTab, title, titleElement, query, actions, footer, chi
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const styles = useStyles();
 
   // The tab bar covers the bottom inset.
@@ -47,7 +51,10 @@ export function Screen({ isTab, title, titleElement, query, actions, footer, chi
           )}
           <View style={isTab ? styles.tabTitle : styles.content}>
             {title ? (
-              <AppText variant={isTab ? 'display' : 'heading'} role="heading">
+              <AppText
+                variant={isTab && width >= LARGE_TITLE_MIN_WIDTH ? 'display' : 'heading'}
+                role="heading"
+              >
                 {title}
               </AppText>
             ) : (

@@ -42,12 +42,13 @@ export function EventForm({ eventId, isDuplicate, organizerId, record, submissio
   });
 
   const { t } = options;
-  const count = publishedEvent ? 1 : listFirstDates(start.date, additionalDates).length;
+  const isEdit = publishedEvent !== undefined || baseRevision !== undefined;
+  const count = isEdit ? 1 : listFirstDates(start.date, additionalDates).length;
 
   return (
     <FormScreen
       form={form}
-      title={t(publishedEvent ? 'eventEditor.editTitle' : 'eventEditor.newTitle')}
+      title={t(isEdit ? 'eventEditor.editTitle' : 'eventEditor.newTitle')}
       submitLabel={count > 1 ? t('series.submit', { count }) : t('submission.submit')}
       onSubmit={submitEvent}
       secondaryAction={{ label: t('eventEditor.saveDraft'), onPress: saveDraft }}
@@ -67,7 +68,7 @@ export function EventForm({ eventId, isDuplicate, organizerId, record, submissio
         defaultDaySpan={getDaySpan(sourceValues)}
         initialDate={sourceValues.start.date}
       />
-      {!publishedEvent && <MoreDatesField startDate={start.date} />}
+      {!isEdit && <MoreDatesField startDate={start.date} />}
       <DetailFields />
       {publishedEvent && <ChangeFields event={publishedEvent} />}
     </FormScreen>

@@ -1,5 +1,6 @@
 import { NOTIFICATION_PREFERENCES, NOTIFICATION_SCOPES } from '@amberlap/shared';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.jsx';
@@ -61,7 +62,7 @@ function ScopeChips() {
   );
 
   return (
-    <WrapRow>
+    <WrapRow style={styles.scope}>
       <Chips
         options={listOptions(NOTIFICATION_SCOPES, 'notificationScope', t)}
         selection={scope}
@@ -111,3 +112,5 @@ export function NotificationSettings() {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ scope: { marginBottom: spacing.md } });
