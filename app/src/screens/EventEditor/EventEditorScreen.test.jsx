@@ -158,17 +158,27 @@ describe('a new event', () => {
     await expectText(/from €120$/);
   });
 
-  test('repeats weekly until a date, with days tapped off and on', async () => {
-    await pressButton('Weekly until…');
-    await fillField('YYYY-MM-DD', '2099-07-05');
-    await pressButton('Done');
-    await pressRole('checkbox', /, 19 June$/);
-    await pressRole('checkbox', /, 20 June$/);
-    expect((await submitForReview()).seriesDates).toEqual([
-      '2099-06-20',
-      '2099-06-26',
-      '2099-07-03',
-    ]);
+  describe('that repeats weekly', () => {
+    beforeEach(async () => {
+      await pressButton('Weekly until…');
+      await fillField('YYYY-MM-DD', '2099-07-05');
+      await pressButton('Done');
+    });
+
+    test('has its days tapped off and on', async () => {
+      await pressRole('checkbox', /, 19 June$/);
+      await pressRole('checkbox', /, 20 June$/);
+      expect((await submitForReview()).seriesDates).toEqual([
+        '2099-06-20',
+        '2099-06-26',
+        '2099-07-03',
+      ]);
+    });
+
+    test('follows a corrected start date', async () => {
+      await pickDateOrTime('Start, Date', '2099-06-18');
+      expect((await submitForReview()).seriesDates).toEqual(['2099-06-25', '2099-07-02']);
+    });
   });
 
   test('keeps its input while a championship is proposed', async () => {

@@ -7,7 +7,7 @@ import {
   MAX_ADDITIONAL_DATE_COUNT,
   addDays,
 } from '@amberlap/shared';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText.jsx';
 import { Chip } from '../../components/controls/Chip.jsx';
@@ -55,6 +55,11 @@ export function MoreDatesField({ startDate }) {
   const [untilDate, setUntilDate] = useState(null);
   const [selectedMonth, setSelectedMonth] = useState(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  const followStartDate = useEffectEvent(() => {
+    if (untilDate) setValue(listWeeklyDates(startDate, untilDate));
+  });
+  useEffect(() => followStartDate(), [startDate]);
 
   const { t } = options;
   const label = t('series.moreDates');
