@@ -13,12 +13,10 @@ const ignoresPresses = ({ props, parent }) =>
 
 /** Presses the last match, which is the one in an open dialog, once its footer is not locked. */
 export async function pressRole(role, name) {
-  const element = await waitFor(() => {
-    const match = screen.getAllByRole(role, { name }).at(-1);
-    expect(ignoresPresses(match)).toBe(false);
-    return match;
-  });
-  fireEvent.press(element);
+  const getLastMatch = () => screen.getAllByRole(role, { name }).at(-1);
+  await waitFor(() => expect(ignoresPresses(getLastMatch())).toBe(false));
+  // A response can replace the element during the wait, so it is queried again.
+  fireEvent.press(getLastMatch());
 }
 
 export const pressButton = name => pressRole('button', name);

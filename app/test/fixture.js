@@ -2,8 +2,9 @@
 // empty data, a new device (`platform`) and its `network`.
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { act } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { createSeeder } from '../../dev/seeder.js';
+import { selectIsFooterLocked } from '../src/data/slices/footerLock.js';
 import { startNetwork } from './network.js';
 import { createTestPlatform, renderApp, terminateApp } from './renderApp.jsx';
 
@@ -23,6 +24,9 @@ beforeAll(async () => {
 afterAll(async () => {
   serverProcess.disconnect();
   await once(serverProcess, 'exit');
+  // The lock's timer would keep the Jest worker running.
+  if (runtime)
+    await waitFor(() => expect(selectIsFooterLocked(runtime.store.getState())).toBe(false));
 });
 
 /** Calls a method of startTestServer, and resolves to the server's URL. */

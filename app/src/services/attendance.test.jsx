@@ -254,14 +254,10 @@ describe("a guest's tap", () => {
     const code = await requestSignInCode('rider@example.test');
     // The footer's lock must not expire, however slow this machine is.
     const { setTimeout } = globalThis;
-    const timeoutSpy = jest
-      .spyOn(globalThis, 'setTimeout')
-      .mockImplementation(
-        (callback, delayMs) => delayMs !== LOCK_DURATION_MS && setTimeout(callback, delayMs),
-      );
+    globalThis.setTimeout = (callback, delayMs) =>
+      delayMs !== LOCK_DURATION_MS && setTimeout(callback, delayMs);
     await fillField('Code', code);
-    await expectText('1 rider attending');
-    timeoutSpy.mockRestore();
+    await expectText('1 rider attending').finally(() => (globalThis.setTimeout = setTimeout));
 
     fireEvent.press(getAttendButton());
 
