@@ -1,11 +1,10 @@
-import { countDaysBetween, formatNearDate, isScheduled } from '@amberlap/shared';
+import { countDaysBetween, formatNearDate, isEntryClosed, isScheduled } from '@amberlap/shared';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectAttendeeCount } from '../data/slices/attendeeCounts.js';
 import { selectTrack } from '../data/slices/catalog.js';
 import { selectPhaseGetter, selectToday } from '../data/slices/clock.js';
 import { formatPreviousSchedule, joinDetails } from '../i18n/formatters.js';
-import { isEntryClosed } from '../rules/entries.js';
 import { useFormatOptions } from './useFormatOptions.js';
 
 export const useEventPhase = event => useSelector(state => selectPhaseGetter(state)(event));

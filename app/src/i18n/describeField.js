@@ -1,5 +1,4 @@
 import {
-  BALTIC_TIME_ZONE,
   BIKE_CLASSES,
   formatDate,
   formatEmail,
@@ -9,6 +8,7 @@ import {
   listDirectContacts,
   readPath,
 } from '@amberlap/shared';
+import { getEventTimeZone } from '../rules/scheduleValues.js';
 import { getCountryName } from './countries.js';
 import {
   formatChampionship,
@@ -22,7 +22,7 @@ const formatName = (record, { t }) => record?.name ?? t('review.missingRecord');
 
 function formatSchedule(event, options) {
   const track = options.references.tracks[event.trackId];
-  const timeZone = track?.timeZone ?? BALTIC_TIME_ZONE;
+  const timeZone = getEventTimeZone(event, options.references.tracks);
   return `${formatInstantRange(event, { timeZone, language: options.language })}\n${formatName(track, options)}`;
 }
 

@@ -5,7 +5,6 @@ import {
   formatDateRange,
   formatInstantRange,
   formatNearDate,
-  formatPrice,
   getEventState,
   getLocalDate,
   getLocalizedText,
@@ -19,14 +18,6 @@ import { getCountryName } from './countries.js';
 
 /** Joins the non-empty `parts` with a middle dot. */
 export const joinDetails = parts => parts.filter(Boolean).join(' · ');
-
-/** Returns the price, "Free", or null if the event has no price. */
-export function formatEventPrice({ priceAmount, priceCurrency, isMinimumPrice }, { t, language }) {
-  if (priceAmount === null) return null;
-  const price = formatPrice(priceAmount, priceCurrency, language);
-  if (isMinimumPrice) return t('event.minimumPrice', { price });
-  return priceAmount === 0 ? t('event.free') : price;
-}
 
 /** Returns the title, after "Cancelled:" or "Postponed:" unless the event takes place. */
 export function formatTitleWithState(event, { t, language }) {

@@ -5,6 +5,11 @@ import { SUBMISSION_KINDS } from '../rules/submissionKinds.js';
 import { createI18n } from './createI18n.js';
 
 const ROOT_DIRECTORY = join(__dirname, '../../..');
+// The only shared module that translates, with the locales of either side.
+const SHARED_SOURCE = readFileSync(
+  join(ROOT_DIRECTORY, 'packages/shared/src/rules/price.js'),
+  'utf8',
+);
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|few|many|other)$/;
 
 /** Lists `[key, text]`, with plural suffixes. */
@@ -33,7 +38,7 @@ describe.each([
 ])('%s', (sourceDirectory, localeDirectory, computedGroups) => {
   const englishEntries = readTranslations(localeDirectory, 'en');
   const englishKeys = englishEntries.map(([key]) => key.replace(PLURAL_SUFFIX_PATTERN, ''));
-  const source = readSource(sourceDirectory);
+  const source = readSource(sourceDirectory) + SHARED_SOURCE;
 
   test.each(LANGUAGES)('%s has every key, plural form and placeholder', language => {
     const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();

@@ -6,9 +6,6 @@ const DEADLINE_NOTICE_DAYS = 14;
 export const requiresEntry = event =>
   event.registrationUrls.length > 0 || event.registrationDeadline !== null;
 
-export const isEntryClosed = ({ registrationDeadline }, today) =>
-  registrationDeadline !== null && registrationDeadline < today;
-
 /** Returns the days until the deadline while rows show it, otherwise null. */
 export function getRemainingEntryDays({ registrationDeadline }, today) {
   if (registrationDeadline === null) return null;

@@ -10,11 +10,12 @@ import {
 } from '@amberlap/shared';
 import { z } from 'zod';
 
-const getTimeZone = ({ trackId }, tracks) => tracks[trackId]?.timeZone ?? BALTIC_TIME_ZONE;
+export const getEventTimeZone = ({ trackId }, tracks) =>
+  tracks[trackId]?.timeZone ?? BALTIC_TIME_ZONE;
 
 /** `source` is an event, or some of its fields. */
 export function toScheduleValues(source, tracks) {
-  const timeZone = getTimeZone(source, tracks);
+  const timeZone = getEventTimeZone(source, tracks);
   const toWallClock = (instant, defaultTime) =>
     instant
       ? { date: getLocalDate(instant, timeZone), time: getLocalTime(instant, timeZone) }
@@ -31,7 +32,7 @@ export function toScheduleValues(source, tracks) {
 /** Returns `values` with instants for `start` and `end`. */
 export function toScheduleInput(values, tracks) {
   const fromWallClock = ({ date, time }) =>
-    date && toInstant(date, time, getTimeZone(values, tracks));
+    date && toInstant(date, time, getEventTimeZone(values, tracks));
   return { ...values, start: fromWallClock(values.start), end: fromWallClock(values.end) };
 }
 
@@ -41,7 +42,7 @@ export const createScheduleFormSchema = (inputSchema, tracks) =>
     const input = toScheduleInput(values, tracks);
     const { data, fieldErrors } = validateInput(inputSchema, input);
     const scheduleErrors =
-      input.start && input.end && findScheduleErrors(input, getTimeZone(input, tracks));
+      input.start && input.end && findScheduleErrors(input, getEventTimeZone(input, tracks));
     for (const [path, message] of Object.entries({ ...scheduleErrors, ...fieldErrors })) {
       context.addIssue({ code: 'custom', path: path.split('.'), message });
     }

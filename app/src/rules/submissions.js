@@ -1,5 +1,6 @@
 // Lists of submissions are sorted newest first.
-import { BALTIC_TIME_ZONE, getLocalDate, OPEN_STATUSES } from '@amberlap/shared';
+import { getLocalDate, OPEN_STATUSES } from '@amberlap/shared';
+import { getEventTimeZone } from './scheduleValues.js';
 import { SUBMISSION_KINDS } from './submissionKinds.js';
 
 export const isOpen = submission => OPEN_STATUSES.includes(submission.status);
@@ -37,11 +38,11 @@ export function findSubmissionEvent(submission, references) {
   const publishedEvent = references.events.get(getEventId?.(submission));
   if (publishedEvent || !hasEventContent) return publishedEvent;
 
-  const { type, start, trackId } = submission.payload;
-  const track = references.tracks[trackId];
+  const { payload } = submission;
+  const { tracks } = references;
   return {
-    type,
-    track,
-    firstDate: start && getLocalDate(start, track?.timeZone ?? BALTIC_TIME_ZONE),
+    type: payload.type,
+    track: tracks[payload.trackId],
+    firstDate: payload.start && getLocalDate(payload.start, getEventTimeZone(payload, tracks)),
   };
 }

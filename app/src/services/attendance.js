@@ -1,7 +1,7 @@
+import { isEntryClosed } from '@amberlap/shared';
 import { markRemoved, selectIsRegistered, selectRemovedMark } from '../data/slices/attendance.js';
 import { selectToday } from '../data/slices/clock.js';
 import { showToast } from '../data/slices/toast.js';
-import { isEntryClosed } from '../rules/entries.js';
 import { enqueueWrite } from './writeQueue.js';
 
 /** Without a mark to restore it sends none, so that it keeps one that another phone has set. */

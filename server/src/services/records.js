@@ -1,18 +1,14 @@
 // Rules that several kinds of catalog record share.
-import { isSameName } from '@amberlap/shared';
+import { findDuplicateRecord } from '@amberlap/shared';
 import { ApiError, createFieldError, requireRecord } from '../ApiError.js';
 import { deleteRevisions } from '../repositories/revisions.js';
 import { withdrawSubmissionsOfRecord } from '../repositories/submissionWrites.js';
 
 /** A record that already has the name may keep it, so existing duplicates can still be edited. */
-export function assertUniqueName({ id, name }, records, fieldPath = 'name') {
-  const namesakes = records.filter(record => isSameName(record.name, name));
-  if (namesakes.length > 0 && !namesakes.some(record => record.id === id)) {
-    throw createFieldError(
-      fieldPath,
-      'duplicate',
-      `${fieldPath} matches record ${namesakes[0].id}`,
-    );
+export function assertUniqueName(record, records, fieldPath = 'name') {
+  const duplicate = findDuplicateRecord(record, records);
+  if (duplicate) {
+    throw createFieldError(fieldPath, 'duplicate', `${fieldPath} matches record ${duplicate.id}`);
   }
 }
 

@@ -1,6 +1,6 @@
 import {
   formatDate,
-  formatPrice,
+  formatEventPrice,
   formatTrackLocation,
   getEventShareUrl,
   getEventState,
@@ -8,6 +8,7 @@ import {
   getLocalDate,
   getLocalizedText,
   getOrganizerShareUrl,
+  isEntryClosed,
   isPastEvent,
 } from '@amberlap/shared';
 import { formatDatesAndTrack, formatSchedule, formatTitle } from './eventText.js';
@@ -37,18 +38,10 @@ function listNotices(event, language) {
   return notices;
 }
 
-function formatEventPrice({ priceAmount, priceCurrency, isMinimumPrice }, language) {
-  const t = getTranslator(language);
-  if (priceAmount === null) return null;
-  const price = formatPrice(priceAmount, priceCurrency, language);
-  if (isMinimumPrice) return t('share.minimumPrice', { price });
-  return priceAmount === 0 ? t('share.free') : price;
-}
-
 function listFacts(event, language, publicUrl) {
   const t = getTranslator(language);
   const { organizer, championships, classes, registrationUrls, registrationDeadline } = event;
-  const isEntryClosed = registrationDeadline < getLocalDate(Date.now(), event.track.timeZone);
+  const today = getLocalDate(Date.now(), event.track.timeZone);
   const facts = [
     { caption: t('event.time'), text: formatSchedule(event, language) },
     { caption: t('event.track'), text: formatTrackLocation(event.track) },
@@ -59,9 +52,9 @@ function listFacts(event, language, publicUrl) {
     },
     { caption: t('share.championships'), text: championships.map(({ name }) => name).join(', ') },
     { caption: t('share.classes'), text: classes.map(name => t(`bikeClass.${name}`)).join(', ') },
-    { caption: t('share.price'), text: formatEventPrice(event, language) },
+    { caption: t('share.price'), text: formatEventPrice(event, { t, language }) },
     {
-      caption: t(isEntryClosed ? 'share.entriesClosed' : 'share.entriesClose'),
+      caption: t(isEntryClosed(event, today) ? 'share.entriesClosed' : 'share.entriesClose'),
       text: registrationDeadline && formatDate(registrationDeadline, 'mediumYear', language),
     },
     ...registrationUrls.map(url => ({

@@ -1,6 +1,7 @@
 import {
   formatDate,
   formatDateRange,
+  formatEventPrice,
   getEventState,
   getLocalizedText,
   getYear,
@@ -12,7 +13,7 @@ import { selectIsRegistered } from '../../data/slices/attendance.js';
 import { selectDeviceTimeZone } from '../../data/slices/clock.js';
 import { useAttendeeCountText, useEventPhase, useTrackToday } from '../../hooks/eventHooks.js';
 import { useFormatOptions } from '../../hooks/useFormatOptions.js';
-import { formatEventPrice, formatStartTime, joinDetails } from '../../i18n/formatters.js';
+import { formatStartTime, joinDetails } from '../../i18n/formatters.js';
 import { getRemainingEntryDays } from '../../rules/entries.js';
 import { AttendButton } from './AttendButton.jsx';
 import { DateColumn } from './DateColumn.jsx';

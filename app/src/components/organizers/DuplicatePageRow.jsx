@@ -1,4 +1,4 @@
-import { isSameName } from '@amberlap/shared';
+import { findDuplicateRecord } from '@amberlap/shared';
 import { useSelector } from 'react-redux';
 import { selectOrganizers } from '../../data/slices/catalog.js';
 import { InfoRow } from '../InfoRow.jsx';
@@ -6,13 +6,9 @@ import { OrganizerLogo } from './OrganizerLogo.jsx';
 
 /** Offers the page that already has `name`, unless the page `ownId` has that name too. */
 export function DuplicatePageRow({ name, ownId, subtitle, onPress }) {
-  const namesakes = useSelector(selectOrganizers).filter(organizer =>
-    isSameName(organizer.name, name),
-  );
+  const organizer = findDuplicateRecord({ id: ownId, name }, useSelector(selectOrganizers));
 
-  if (namesakes.length === 0 || namesakes.some(({ id }) => id === ownId)) return null;
-
-  const [organizer] = namesakes;
+  if (!organizer) return null;
   return (
     <InfoRow
       leading={<OrganizerLogo organizer={organizer} />}

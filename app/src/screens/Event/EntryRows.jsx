@@ -1,3 +1,4 @@
+import { formatEventPrice, isEntryClosed } from '@amberlap/shared';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.jsx';
@@ -7,8 +8,8 @@ import { LinkRow } from '../../components/LinkRow.jsx';
 import { selectIsAttending } from '../../data/slices/attendance.js';
 import { useDeadlineText, useIsAttendable, useTrackToday } from '../../hooks/eventHooks.js';
 import { useFormatOptions } from '../../hooks/useFormatOptions.js';
-import { formatEventPrice, joinDetails } from '../../i18n/formatters.js';
-import { isEntryClosed, requiresEntry } from '../../rules/entries.js';
+import { joinDetails } from '../../i18n/formatters.js';
+import { requiresEntry } from '../../rules/entries.js';
 import { sizes, spacing } from '../../theme/index.js';
 
 /** The price, the registration links, the deadline and the rider's registered mark. */

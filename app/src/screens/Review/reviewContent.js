@@ -1,11 +1,6 @@
-import {
-  addDays,
-  BALTIC_TIME_ZONE,
-  countDaysBetween,
-  getCoveredRange,
-  isScheduled,
-} from '@amberlap/shared';
+import { addDays, countDaysBetween, getCoveredRange, isScheduled } from '@amberlap/shared';
 import { listEventsInRange } from '../../rules/calendarDays.js';
+import { getEventTimeZone } from '../../rules/scheduleValues.js';
 import { SUBMISSION_KINDS } from '../../rules/submissionKinds.js';
 
 /** The catalog can lack a newer record, whose name the moderator would then not see. */
@@ -41,10 +36,7 @@ export function getReviewContent({ kind, payload, publishedVersion, changedField
 
 /** Lists `{ from, to }` for the submitted schedule of `event`, and for each of `seriesDates`. */
 export function listDateRanges(event, seriesDates, tracks) {
-  const { firstDate, lastDate } = getCoveredRange(
-    event,
-    tracks[event.trackId]?.timeZone ?? BALTIC_TIME_ZONE,
-  );
+  const { firstDate, lastDate } = getCoveredRange(event, getEventTimeZone(event, tracks));
   const daySpan = countDaysBetween(firstDate, lastDate);
   return [...new Set([firstDate, ...seriesDates])]
     .sort()

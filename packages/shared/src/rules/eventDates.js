@@ -39,6 +39,10 @@ export function getEventPhase(event, today) {
   return today > event.lastDate ? 'past' : 'live';
 }
 
+/** `today` is the current date in the track's time zone. */
+export const isEntryClosed = ({ registrationDeadline }, today) =>
+  registrationDeadline !== null && registrationDeadline < today;
+
 /** `event` has its `track`. */
 export const isPastEvent = event =>
   getEventPhase(event, getLocalDate(Date.now(), event.track.timeZone)) === 'past';

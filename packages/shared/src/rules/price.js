@@ -34,3 +34,11 @@ export function parsePrice(text) {
   const [, units, cents] = match;
   return Number(`${units.replace(/\D/, '')}.${cents || 0}`);
 }
+
+/** Returns the price, "Free", or null if the event has no price. */
+export function formatEventPrice({ priceAmount, priceCurrency, isMinimumPrice }, { t, language }) {
+  if (priceAmount === null) return null;
+  const price = formatPrice(priceAmount, priceCurrency, language);
+  if (isMinimumPrice) return t('event.minimumPrice', { price });
+  return priceAmount === 0 ? t('event.free') : price;
+}

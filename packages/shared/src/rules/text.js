@@ -36,3 +36,9 @@ export function createSearchMatcher(query) {
 /** A name without letters or digits folds to '', so it matches only itself. */
 export const isSameName = (name, otherName) =>
   (foldText(name) || name) === (foldText(otherName) || otherName);
+
+/** Returns another of `records` with that name, unless the record `id` already has the name too. */
+export function findDuplicateRecord({ id, name }, records) {
+  const matches = records.filter(record => isSameName(record.name, name));
+  return matches.some(record => record.id === id) ? undefined : matches[0];
+}

@@ -1,10 +1,10 @@
-import { getEventState } from '@amberlap/shared';
+import { getEventState, listFieldPaths } from '@amberlap/shared';
 import { findAttendedEventId } from '../../repositories/attendance.js';
 import { ATTENDEE_QUEUE, insertEmailJobs } from '../../repositories/emailJobs.js';
 import { findEvent } from '../../repositories/eventReads.js';
 import { renderEventChangeEmail, renderEventRemovalEmail } from '../../templates/attendeeEmails.js';
 
-const SCHEDULE_KEYS = ['start', 'end', 'trackId'];
+const SCHEDULE_KEYS = listFieldPaths('schedule');
 const SNAPSHOT_KEYS = [
   ...SCHEDULE_KEYS,
   'id',
@@ -17,7 +17,7 @@ const SNAPSHOT_KEYS = [
 
 const takeSnapshot = event => Object.fromEntries(SNAPSHOT_KEYS.map(key => [key, event[key]]));
 
-/** Whether the change could send a rider to the wrong track or on the wrong day. */
+/** Whether `event` differs from `previousEvent` in its state, times or track. */
 export const affectsAttendees = ({ previousEvent, event }) =>
   getEventState(previousEvent) !== getEventState(event) ||
   SCHEDULE_KEYS.some(key => previousEvent[key] !== event[key]);
