@@ -7,7 +7,7 @@ import { migrateStorage } from '../data/storage/migrateStorage.js';
 import { selectRecordValues, writeCatalog } from '../data/storage/storedCatalog.js';
 import { readStoredState, selectStoredValues } from '../data/storage/storedState.js';
 import { reconcileCalendar, selectCalendarInputs } from '../services/calendarEntries.js';
-import { applyLanguage } from '../services/language.js';
+import { applyLanguage, updateChannelNames } from '../services/language.js';
 import { createReminderReconciler, selectReminderInputs } from '../services/reminders.js';
 import { watchState } from './watchState.js';
 
@@ -33,6 +33,7 @@ export async function startEffects(store, dependencies) {
   const writer = await restoreState(store, dependencies.platform);
   store.dispatch(updateClock());
   await store.dispatch(applyLanguage());
+  await store.dispatch(updateChannelNames());
 
   // The calendar effect changes stored state, so it precedes the storage effects.
   const effects = [

@@ -3,9 +3,17 @@ import { selectToken } from '../data/slices/session.js';
 import { selectChosenLanguage, selectLanguage, settingsChanged } from '../data/slices/settings.js';
 import { enqueueWrite } from './writeQueue.js';
 
+export const updateChannelNames =
+  () =>
+  (dispatch, getState, { platform, i18n }) =>
+    platform.notifications.setChannelNames({
+      reminders: i18n.t('preference.reminders'),
+      updates: i18n.t('push.channel'),
+    });
+
 /**
- * Switches the interface and the names of Android's notification channels to the chosen language,
- * or else to the device's. Only a change is sent to the account, so two phones do not compete.
+ * Switches to the chosen language, or else to the device's. Only a change renames Android's
+ * notification channels and is sent to the account, so two phones do not overwrite each other.
  */
 export const applyLanguage =
   () =>
@@ -16,13 +24,9 @@ export const applyLanguage =
     if (i18n.language !== language) await i18n.changeLanguage(language);
     dispatch(settingsChanged({ language }));
 
-    const hasChanged = previousLanguage !== null && previousLanguage !== language;
-    if (hasChanged && selectToken(getState()))
-      dispatch(enqueueWrite('profile', 'language', language));
-    await platform.notifications.setChannelNames({
-      reminders: i18n.t('preference.reminders'),
-      updates: i18n.t('push.channel'),
-    });
+    if (previousLanguage === null || previousLanguage === language) return;
+    if (selectToken(getState())) dispatch(enqueueWrite('profile', 'language', language));
+    await dispatch(updateChannelNames());
   };
 
 export const chooseLanguage = chosenLanguage => dispatch => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   expectLabel,
   expectNoText,
@@ -49,6 +49,19 @@ describe('language', () => {
     await seeder.callApi(session, 'PATCH /me', { language: 'lv' });
     await launchSynchronized();
     await expectUser({ language: 'lv' });
+  });
+
+  test('renames the notification channels', async () => {
+    await openSettings();
+    await pressRole('radio', 'Lietuvių');
+    await waitFor(() => expect(platform.notifications.channelNames.reminders).toBe('Priminimai'));
+  });
+
+  test('that is unchanged does not rename the channels at each synchronization', async () => {
+    await launchSynchronized();
+    const setChannelNames = jest.spyOn(platform.notifications, 'setChannelNames');
+    await synchronizeApp();
+    expect(setChannelNames).not.toHaveBeenCalled();
   });
 
   test('outlasts a restart, whatever the language of the device', async () => {
