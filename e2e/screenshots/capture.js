@@ -55,6 +55,8 @@ test('capture every screen', async ({ server, seeder, openPhone, locale }, { pro
   for (const [login, email] of Object.entries(TEST_LOGINS))
     sessions[login] = await seeder.signIn({ email });
 
+  sessions.expired = { ...sessions.rider, token: 'expired' };
+
   const screens = Object.entries(listScreens(await loadTranslator(locale), links));
   for (const [name, { login, link, pageUrl, isOffline, isLong, steps = [] }] of screens) {
     if (!SCREEN_PATTERN.test(name)) continue;

@@ -32,6 +32,11 @@ export function listScreens(t, links) {
       isOffline: true,
     },
     'event-not-found': { link: 'amberlap://events/unknown' },
+    'image-offline': {
+      link: links.pastEvent,
+      steps: [buildRowLocator(`${t('mediaKind.photo')} 2`)],
+      isOffline: true,
+    },
     'my-events-guest': { steps: myEvents },
     'sign-in': { steps: signIn },
     'sign-in-code': {
@@ -174,6 +179,7 @@ export function listScreens(t, links) {
 
   return Object.fromEntries([
     ...Object.entries(guestScreens),
+    ...addLogin('expired', { 'session-expired': { steps: myEvents } }),
     ...addLogin('organizer', organizerScreens),
     ...addLogin('moderator', moderatorScreens),
     ...addLogin('rider', riderScreens),

@@ -78,6 +78,12 @@ describe('the registered mark', () => {
     expect(await listAttendance()).toEqual([{ eventId: event.id, isRegistered: true }]);
   });
 
+  test('that is sent twice counts the rider once', async () => {
+    await seeder.attendEvent(session, event, { isRegistered: true });
+    const result = await seeder.attendEvent(session, event, { isRegistered: true });
+    expect(result).toEqual({ isAttending: true, attendeeCount: 1 });
+  });
+
   test('is kept by a PUT that omits it', async () => {
     await seeder.attendEvent(session, event, { isRegistered: true });
     await seeder.attendEvent(session, event);

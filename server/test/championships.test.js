@@ -1,5 +1,5 @@
-import { beforeEach, test } from 'vitest';
-import { createClient, expectError, seeder } from './support/fixture.js';
+import { beforeEach, describe, test } from 'vitest';
+import { createClient, expectError, requestApproval, seeder } from './support/fixture.js';
 
 let moderator;
 let championship;
@@ -37,4 +37,29 @@ test('renaming gets 404 after another moderator deleted it', async () => {
 test('it cannot be deleted while an event refers to it', async () => {
   await seeder.publishEvent({ championshipIds: [championship.id] });
   await moderator.delete(path).expect(409);
+});
+
+describe('a proposal', () => {
+  const FIELDS = { name: 'Pit Bike Cup', season: 2099 };
+
+  let contributor;
+  let proposal;
+
+  const sendProposal = targetId =>
+    seeder.callApi(contributor, 'POST /championships/proposals', { ...FIELDS, targetId });
+
+  beforeEach(async () => {
+    contributor = await seeder.signInContributor();
+    proposal = await sendProposal();
+  });
+
+  test('that is sent again replaces the first', async () => {
+    await sendProposal(proposal.targetId);
+    await requestApproval(proposal).expect(409);
+  });
+
+  test('is refused at approval if a moderator added that championship first', async () => {
+    await seeder.callApi(seeder.moderator, 'POST /championships', FIELDS);
+    await requestApproval(proposal).expect(400);
+  });
 });

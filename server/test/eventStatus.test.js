@@ -157,7 +157,38 @@ describe('reinstatement', () => {
   });
 });
 
+describe.each([
+  ['reinstatement', 409],
+  ['removal', 404],
+])('a %s that is sent again after a lost response', (kind, statusAfterApproval) => {
+  let submission;
+
+  beforeEach(async () => {
+    await seeder.cancelEvent(event);
+    submission = (await requestChange(kind).expect(201)).body;
+  });
+
+  test('is one submission', async () => {
+    await requestChange(kind).expect(201);
+    expect(await seeder.listItems(seeder.moderator, '/review')).toMatchObject([{ kind }]);
+  });
+
+  test(`gets ${statusAfterApproval} if the first was approved`, async () => {
+    await seeder.approveSubmission(submission);
+    await requestChange(kind).expect(statusAfterApproval);
+  });
+});
+
 describe('removal', () => {
+  test('is refused at approval if a colleague removed the replacement first', async () => {
+    const replacement = await seeder.publishEvent();
+    const { body: removal } = await requestChange('removal', { replacementId: replacement.id });
+    await seeder.removeEvent(replacement);
+    expectError(await requestApproval(removal), 400, {
+      fieldErrors: { replacementId: 'notFound' },
+    });
+  });
+
   test('of an upcoming event with attendees needs a replacement', async () => {
     expectError(await requestChange('removal'), 409, { code: 'EVENT_HAS_ATTENDEES' });
   });

@@ -57,6 +57,13 @@ describe('a proposed track', () => {
     await guest.get(`/tracks/${proposal.targetId}`).expect(200);
   });
 
+  test('is one submission when it is sent again with its targetId', async () => {
+    const session = await seeder.signInContributor();
+    const { targetId } = await seeder.callApi(session, 'POST /tracks/proposals', NEW_TRACK);
+    await seeder.callApi(session, 'POST /tracks/proposals', { ...NEW_TRACK, targetId });
+    expect(await seeder.listItems(seeder.moderator, '/review')).toMatchObject([{ targetId }]);
+  });
+
   test("cannot be approved after another contributor's equal proposal", async () => {
     const proposal = await proposeTrack();
     await seeder.approveSubmission(await proposeTrack());
@@ -118,6 +125,11 @@ describe('an existing track', () => {
   test('accepts an edit again after its response was lost', async () => {
     const { body } = await sendEdit({ town: 'Kausala' });
     await sendEdit({ town: 'Kausala' }).expect(200, body);
+  });
+
+  test('gets 404 when it is deleted a second time', async () => {
+    await deleteTrack().expect(204);
+    await deleteTrack().expect(404);
   });
 
   test('cannot be deleted while it has an event', async () => {

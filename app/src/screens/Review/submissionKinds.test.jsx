@@ -79,19 +79,24 @@ const CASES = {
   ],
 };
 
-test.each(Object.keys(SUBMISSION_KINDS))(
-  '%s is shown and approved when its records have been edited before',
-  async kind => {
-    const [expectedText, submitCase] = CASES[kind];
+describe.each(Object.keys(SUBMISSION_KINDS))('%s, for records that were edited before', kind => {
+  const [expectedText, submitCase] = CASES[kind];
+
+  beforeEach(async () => {
     await submitCase(expectedText);
     await launchApp({ session: seeder.moderator });
     await openSetting('Review Queue');
     await pressButton(/@example\.test/);
-
     await expectText('Approve');
+  });
+
+  test('shows its content instead of translation keys or raw values', () => {
     expect(listTexts(expectedText)).not.toEqual([]);
     expect(listTexts(/undefined|null|^[a-z]\w+\.(?!example)\w+$/)).toEqual([]);
+  });
+
+  test('can be approved', async () => {
     await pressButton('Approve');
     await expectText('Nothing to review');
-  },
-);
+  });
+});
